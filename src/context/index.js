@@ -1,0 +1,1 @@
+export { ServicesProvider, useConfig, useServices } from './ServicesContext';

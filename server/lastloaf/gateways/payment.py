@@ -113,9 +113,8 @@ class PaymentGateway(Protocol):
         payment_intent_id: str,
         amount_cents: int,
         currency: str,
-        idempotency_key: str,
     ) -> ProcessorRefund:
-        """Refund `amount_cents`, taking the store's and the platform's shares back in proportion."""
+        """Refund `amount_cents`. A repeated call for `refund_id` returns the same refund."""
 
     def get_refund(self, processor_refund_id: str) -> ProcessorRefund: ...
 
@@ -124,9 +123,7 @@ class PaymentGateway(Protocol):
     ) -> Iterator[ProcessorRefund]:
         """Yield the refunds of every page, newest first."""
 
-    def create_payout_account(
-        self, *, email: str, display_name: str, country_code: str
-    ) -> str:
+    def create_payout_account(self, *, email: str, display_name: str, country_code: str) -> str:
         """Create an account that receives a store's payouts and return its id."""
 
     def create_onboarding_link(

@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@formatjs',
   '@react-navigation',
   '@reduxjs/toolkit',
   'immer',

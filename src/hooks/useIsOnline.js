@@ -2,6 +2,4 @@ import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../redux/connectivitySlice';
 
-const useIsOnline = () => useSelector(selectIsOnline);
-
-export default useIsOnline;
+export const useIsOnline = () => useSelector(selectIsOnline);

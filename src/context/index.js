@@ -1,1 +1,0 @@
-export { ServicesProvider, useConfig, useServices } from './ServicesContext';

@@ -1,0 +1,33 @@
+from datetime import time
+from typing import Any
+from uuid import uuid4
+
+from lastloaf.accounts.models import Role
+from lastloaf.database import db
+from lastloaf.stores.models import Store, StoreStatus, StoreType
+from tests.accounts.factories import create_user
+
+SAN_FRANCISCO = {"lat": 37.77, "lng": -122.447}
+
+
+def create_store(**columns: Any) -> Store:
+    defaults = {
+        "name": "Corner Bakery",
+        "type": StoreType.BAKERY,
+        "address": "1500 Haight Street, San Francisco",
+        **SAN_FRANCISCO,
+        "phone": "+14155550132",
+        "country_code": "US",
+        "time_zone": "America/Los_Angeles",
+        "currency": "USD",
+        "default_pickup_start": time(17),
+        "default_pickup_end": time(19),
+        "payout_account_id": f"acct_ready{uuid4().hex}",
+        "status": StoreStatus.ACTIVE,
+    }
+    if "owner" not in columns:
+        defaults["owner"] = create_user(roles=[Role.BUYER, Role.OPERATOR])
+    store = Store(**defaults | columns)
+    db.session.add(store)
+    db.session.commit()
+    return store

@@ -1,0 +1,56 @@
+"""The application factory."""
+
+from flask import Flask
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from lastloaf.api import health
+from lastloaf.api.error_handlers import register_error_handlers
+from lastloaf.api.openapi import OPENAPI_SETTINGS, Api
+from lastloaf.background import init_celery
+from lastloaf.beat_schedule import build_beat_schedule
+from lastloaf.config import SERVER_DIRECTORY, Config
+from lastloaf.database import db
+from lastloaf.extensions import init_limiter, init_socketio
+from lastloaf.gateways import Gateways
+from lastloaf.geo import routes as geo_routes
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+BLUEPRINTS = [
+    health.blueprint,
+    geo_routes.blueprint,
+]
+
+
+def create_app(config: Config, gateways: Gateways) -> Flask:
+    app = Flask("lastloaf", static_folder=None)
+    app.config.update(OPENAPI_SETTINGS, MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES)
+    app.extensions.update(config=config, gateways=gateways)
+
+    init_database(app, config)
+    init_limiter(app, config)
+    init_socketio(app, config)
+    init_celery(app, config).conf.beat_schedule = build_beat_schedule()
+
+    api = Api(app)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    register_error_handlers(app)
+
+    proxy_count = config.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def init_database(app: Flask, config: Config) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": config.database_pool_size,
+        "pool_pre_ping": True,
+        # Bound parameters hold emails and pickup codes, which must stay out of logged errors.
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))

@@ -1,0 +1,63 @@
+"""Work that runs outside the request's greenlet: Celery tasks and CPU-bound calls."""
+
+import logging
+from collections.abc import Callable
+from typing import Any, TypeVar, cast
+
+import gevent
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+
+from lastloaf.config import Config
+from lastloaf.database import run_after_commit
+from lastloaf.extensions import REDIS_TIMEOUTS
+
+logger = logging.getLogger(__name__)
+
+ResultT = TypeVar("ResultT")
+
+
+def init_celery(app: Flask, config: Config) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=config.redis_url,
+        broker_transport_options={
+            "global_keyprefix": config.redis_key_prefix,
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
+        },
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_enable_remote_control=False,
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+    return celery
+
+
+def enqueue_after_commit(task: "Task[..., Any]", *arguments: str) -> None:
+    """Queue `task` once the transaction commits.
+
+    The message may be lost, so the transaction must also write a row that a beat task finds.
+    """
+
+    def enqueue_task() -> None:
+        try:
+            task.delay(*arguments)
+        except OperationalError as error:
+            logger.warning("could not enqueue task %s: %s", task.name, error)
+
+    run_after_commit(enqueue_task)
+
+
+def run_in_thread(function: Callable[[], ResultT]) -> ResultT:
+    """Run CPU-bound `function` on a native thread, so the worker's sockets stay responsive."""
+    return cast(ResultT, gevent.get_hub().threadpool.apply(function))

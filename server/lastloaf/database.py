@@ -1,0 +1,74 @@
+"""The SQLAlchemy session, the model base class and work deferred until a commit."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, SessionTransaction, mapped_column
+
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+def get_current_time() -> datetime:
+    """Return the time that every rule and query uses in place of SQL's now()."""
+    return datetime.now(UTC)
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        datetime: DateTime(timezone=True),
+        # VARCHAR columns holding the API's values, so a new member needs no type migration.
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class Entity(Base):
+    """A row with a random id and a creation time."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+# Loaded objects stay readable after a commit, so a remote call that follows holds no connection.
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits; a rollback discards it.
+
+    `callback` runs with no row lock held and must not use this session.
+    """
+    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def run_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for callback in session.info.pop(AFTER_COMMIT_KEY, []):
+            callback()
+
+
+@event.listens_for(Session, "after_transaction_end")
+def discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(AFTER_COMMIT_KEY, None)

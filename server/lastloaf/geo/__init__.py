@@ -1,0 +1,1 @@
+"""Points, the gazetteer and map tiles."""

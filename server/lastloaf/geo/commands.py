@@ -1,0 +1,29 @@
+"""The `flask load-gazetteer` command."""
+
+from pathlib import Path
+
+import click
+from flask.cli import with_appcontext
+
+from lastloaf.geo import gazetteer
+
+
+@click.command("load-gazetteer")
+@click.option("--if-empty", is_flag=True, help="Do nothing when a gazetteer is already loaded.")
+@click.option(
+    "--extract",
+    "extract_directory",
+    type=click.Path(exists=True, file_okay=False, path_type=Path),
+    help="Read towns.json and postcodes.jsonl.gz from this directory, not the world data.",
+)
+@with_appcontext
+def load_gazetteer(if_empty: bool, extract_directory: Path | None) -> None:
+    """Replace the towns and postcodes that geocoding uses."""
+    if if_empty and gazetteer.is_gazetteer_loaded():
+        return
+    files = (
+        gazetteer.locate_extract_files(extract_directory)
+        if extract_directory
+        else gazetteer.locate_world_files()
+    )
+    gazetteer.load_gazetteer(files, report_progress=click.echo)

@@ -1,0 +1,67 @@
+from typing import Any
+
+from marshmallow import fields, post_load, validate
+
+from lastloaf.api.fields import Length, Range, Text
+from lastloaf.api.schemas import BaseSchema, ResponseSchema
+from lastloaf.geo.countries import get_country_name
+from lastloaf.geo.models import Postcode, Town
+from lastloaf.geo.points import Point
+
+
+class PointSchema(BaseSchema):
+    lat = fields.Float(required=True, validate=Range(-90, 90))
+    lng = fields.Float(required=True, validate=Range(-180, 180))
+
+    @post_load
+    def build_point(self, data: dict[str, float], **kwargs: Any) -> Point:
+        return Point(**data)
+
+
+class GeocodeQuerySchema(BaseSchema):
+    query = Text(required=True, validate=Length(1, 200))
+    country_code = fields.String(load_default=None, validate=Length(max=3))
+
+
+class LocationSchema(ResponseSchema):
+    label = fields.Method("build_label", metadata={"type": "string"})
+    name = fields.String()
+    point = fields.Nested(PointSchema)
+    country_code = fields.String()
+
+    def build_label(self, location: Town | Postcode) -> str:
+        name = (
+            f"{location.code} {location.name}" if isinstance(location, Postcode) else location.name
+        )
+        region = "" if location.region == location.name else location.region
+        return ", ".join(filter(None, [name, region, get_country_name(location.country_code)]))
+
+
+class TownSchema(LocationSchema):
+    time_zone = fields.String()
+
+
+class CountryQuerySchema(BaseSchema):
+    language = fields.String(load_default="en", validate=validate.OneOf(["en", "es"]))
+
+
+class CountrySchema(ResponseSchema):
+    country_code = fields.String()
+    name = fields.String()
+    currency = fields.String()
+    time_zones = fields.List(fields.String())
+
+
+class BoundsSchema(ResponseSchema):
+    west = fields.Float()
+    south = fields.Float()
+    east = fields.Float()
+    north = fields.Float()
+
+
+class TileMetadataSchema(ResponseSchema):
+    bounds = fields.Nested(BoundsSchema)
+    min_zoom = fields.Integer()
+    max_zoom = fields.Integer()
+    tile_size = fields.Integer()
+    attribution = fields.String()

@@ -1,0 +1,10 @@
+"""Alembic environment: runs migrations on the Flask application's engine."""
+
+from alembic import context
+
+from lastloaf.database import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

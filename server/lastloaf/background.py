@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 ResultT = TypeVar("ResultT")
 
 
-def init_celery(app: Flask, config: Config) -> Celery:
+def init_celery(app: Flask, config: Config) -> "Celery[Any]":
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():

@@ -28,7 +28,7 @@ def init_limiter(app: Flask, config: Config) -> None:
 
 def init_socketio(app: Flask, config: Config) -> None:
     channel = f"{config.redis_key_prefix}socketio"
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=config.socket_async_mode,
         client_manager=RedisManager(config.redis_url, channel=channel),

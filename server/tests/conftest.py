@@ -20,11 +20,11 @@ from lastloaf.gateways import Gateways
 from lastloaf.gateways.payment import PaymentGateway
 from lastloaf.gateways.photo_storage import FilePhotoStorage
 from lastloaf.geo.gazetteer import load_gazetteer, locate_extract_files
-from tests.database_fixtures import REDIS_URL
+from tests.databases import REDIS_URL, create_temporary_database
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.push import FakePushGateway
 
-pytest_plugins = ["tests.database_fixtures", "tests.sandbox_fixtures"]
+pytest_plugins = ["tests.sandbox_fixtures"]
 
 GAZETTEER_TABLES = {"towns", "town_names", "postcodes", "countries"}
 GAZETTEER_EXTRACT_DIRECTORY = Path(__file__).parent / "geo" / "extract"
@@ -38,6 +38,12 @@ class IsolatedClient(FlaskClient):
             response = super().open(*args, **kwargs)
         db.session.expire_all()
         return response
+
+
+@pytest.fixture(scope="session")
+def database_url() -> Iterator[URL]:
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

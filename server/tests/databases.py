@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
-import pytest
 from dotenv import dotenv_values
 from sqlalchemy import URL, NullPool, create_engine, text
 
@@ -29,9 +28,3 @@ def create_temporary_database() -> Iterator[URL]:
             yield DATABASE_URL.set(database=name)
         finally:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-
-
-@pytest.fixture(scope="session")
-def database_url() -> Iterator[URL]:
-    with create_temporary_database() as url:
-        yield url

@@ -1,11 +1,14 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise crawl and watch the Python environment and uploaded photos.
+const IGNORED_DIRECTORIES = ['server', '.data', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const createDirectoryPattern = name => {
+  const prefix = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+};
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+});

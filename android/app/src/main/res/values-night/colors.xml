@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#9AD6AC</color>
+</resources>

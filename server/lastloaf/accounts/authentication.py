@@ -1,0 +1,54 @@
+"""Route decorators that read the bearer token's user from the database on each request."""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar, cast
+
+from flask import g, request
+
+from lastloaf.accounts.models import Role, User
+from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
+from lastloaf.errors import ForbiddenError, UnauthorizedError
+
+Parameters = ParamSpec("Parameters")
+ResultT = TypeVar("ResultT")
+
+
+def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
+    @wraps(view)
+    def authenticate_request(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResultT:
+        authorization = request.authorization
+        if authorization is None or authorization.type != "bearer" or not authorization.token:
+            raise UnauthorizedError("Authorization header has no bearer token")
+        claims = decode_token(authorization.token)
+        g.current_user = get_token_user(claims.user_id, claims.token_version)
+        g.token_claims = claims
+        return view(*args, **kwargs)
+
+    return authenticate_request
+
+
+def role_required(
+    role: Role,
+) -> Callable[[Callable[Parameters, ResultT]], Callable[Parameters, ResultT]]:
+    """Like `login_required`, and respond with 403 unless the user has `role`."""
+
+    def decorate_view(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
+        @wraps(view)
+        def authorize_request(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResultT:
+            user = get_current_user()
+            if not user.has_role(role):
+                raise ForbiddenError(f"user {user.id} does not have the {role} role")
+            return view(*args, **kwargs)
+
+        return login_required(authorize_request)
+
+    return decorate_view
+
+
+def get_current_user() -> User:
+    return cast(User, g.current_user)
+
+
+def get_token_claims() -> TokenClaims:
+    return cast(TokenClaims, g.token_claims)

@@ -1,0 +1,33 @@
+"""Translated text for emails, push messages and link pages."""
+
+import tomllib
+from enum import StrEnum
+from functools import cache
+from importlib.resources import files
+from typing import Any
+
+
+class Language(StrEnum):
+    EN = "en"
+    ES = "es"
+
+
+@cache
+def load_catalog(language: str) -> dict[str, str]:
+    """Return the text of `locales/<language>.toml` by dotted key."""
+    source = files("lastloaf.emails").joinpath("locales", f"{language}.toml").read_text("utf-8")
+    return _flatten_table(tomllib.loads(source))
+
+
+def translate(language: str, key: str, /, **values: object) -> str:
+    return load_catalog(language)[key].format_map(values)
+
+
+def _flatten_table(table: dict[str, Any], prefix: str = "") -> dict[str, str]:
+    catalog = {}
+    for key, value in table.items():
+        if isinstance(value, dict):
+            catalog.update(_flatten_table(value, f"{prefix}{key}."))
+        else:
+            catalog[f"{prefix}{key}"] = value
+    return catalog

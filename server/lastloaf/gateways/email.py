@@ -1,0 +1,79 @@
+"""The interface for sending email, and its SMTP implementation."""
+
+import smtplib
+import ssl
+from contextlib import closing, suppress
+from dataclasses import dataclass, field
+from email.message import EmailMessage
+from enum import StrEnum
+from typing import Protocol
+
+
+class EmailUnavailableError(Exception):
+    """The message was not accepted, and a later attempt may succeed."""
+
+
+class EmailRejectedError(Exception):
+    """The recipient was refused permanently."""
+
+
+class EmailGateway(Protocol):
+    def send(self, message: EmailMessage) -> None:
+        """Send `message`, or raise EmailUnavailableError or EmailRejectedError."""
+
+
+class SmtpSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
+
+
+@dataclass(frozen=True)
+class SmtpEmailGateway:
+    host: str
+    port: int
+    security: str = SmtpSecurity.STARTTLS
+    username: str | None = None
+    password: str | None = field(default=None, repr=False)
+    timeout_seconds: float = 10
+
+    def __post_init__(self) -> None:
+        if self.security not in list(SmtpSecurity):
+            raise ValueError(f"security={self.security!r} is not one of {', '.join(SmtpSecurity)}")
+
+    def send(self, message: EmailMessage) -> None:
+        # Server replies quote the recipient's address, so errors carry reply codes only.
+        try:
+            self._transmit_message(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            reply_code = min(code for code, _ in error.recipients.values())
+            # 530 asks for authentication, which is a configuration fault, not the recipient's.
+            is_permanent = reply_code >= 500 and reply_code != 530
+            error_type = EmailRejectedError if is_permanent else EmailUnavailableError
+            raise error_type(f"SMTP server refused the recipient with {reply_code=}") from None
+        except smtplib.SMTPResponseException as error:
+            raise EmailUnavailableError(
+                f"SMTP server {self.host}:{self.port} replied with code {error.smtp_code}"
+            ) from None
+        except OSError as error:
+            raise EmailUnavailableError(f"SMTP server {self.host}:{self.port}: {error!r}") from None
+
+    def _transmit_message(self, message: EmailMessage) -> None:
+        with closing(self._open_connection()) as connection:
+            if self.security == SmtpSecurity.STARTTLS:
+                connection.starttls(context=ssl.create_default_context())
+            if self.username:
+                connection.login(self.username, self.password or "")
+            connection.send_message(message)
+            # The message is already accepted: a failed QUIT must not cause a duplicate.
+            with suppress(OSError):
+                connection.quit()
+
+    def _open_connection(self) -> smtplib.SMTP:
+        if self.security == SmtpSecurity.TLS:
+            # smtplib's own default context does not verify certificates.
+            context = ssl.create_default_context()
+            return smtplib.SMTP_SSL(
+                self.host, self.port, timeout=self.timeout_seconds, context=context
+            )
+        return smtplib.SMTP(self.host, self.port, timeout=self.timeout_seconds)

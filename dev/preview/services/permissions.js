@@ -1,0 +1,58 @@
+import { getCurrentPosition, getSimulatedPosition } from './location';
+import { showSystemDialog } from './systemUi';
+
+const BROWSER_PERMISSION_NAMES = {
+  camera: 'camera',
+  location: 'geolocation',
+  notifications: 'notifications',
+};
+
+const getStorageKey = name => `preview:permission:${name}`;
+
+/** `status` replaces the browser's permission state; null restores it. */
+export const setSimulatedPermission = (name, status) =>
+  status
+    ? localStorage.setItem(getStorageKey(name), status)
+    : localStorage.removeItem(getStorageKey(name));
+
+const getSimulatedPermission = name =>
+  localStorage.getItem(getStorageKey(name)) ??
+  (name === 'location' && getSimulatedPosition() ? 'granted' : null);
+
+const getBrowserState = async name => {
+  const { state } = await navigator.permissions.query({
+    name: BROWSER_PERMISSION_NAMES[name],
+  });
+  return state;
+};
+
+const BROWSER_REQUESTS = {
+  // The scanner stand-in opens no camera, so there is no prompt to show.
+  camera: async () => (await getBrowserState('camera')) !== 'denied',
+  location: async () => (await getCurrentPosition()).status !== 'denied',
+  notifications: async () =>
+    (await getBrowserState('notifications')) === 'granted' ||
+    (await Notification.requestPermission()) === 'granted',
+};
+
+export const checkPermission = async name => {
+  const simulatedStatus = getSimulatedPermission(name);
+  if (simulatedStatus) {
+    return simulatedStatus;
+  }
+  const state = await getBrowserState(name);
+  const isGranted =
+    name === 'camera' ? state !== 'denied' : state === 'granted';
+  return isGranted ? 'granted' : 'denied';
+};
+
+export const requestPermission = async name =>
+  getSimulatedPermission(name) ??
+  ((await BROWSER_REQUESTS[name]()) ? 'granted' : 'denied');
+
+export const openSettings = async () =>
+  showSystemDialog({
+    title: 'Settings',
+    message:
+      'A phone opens Lastloaf’s settings here. In the preview, change the permission in your browser’s site settings.',
+  });

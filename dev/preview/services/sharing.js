@@ -1,0 +1,4 @@
+import { showSystemDialog } from './systemUi';
+
+export const shareText = async message =>
+  showSystemDialog({ title: 'Share', message });

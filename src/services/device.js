@@ -1,0 +1,1 @@
+export const getLocale = () => Intl.DateTimeFormat().resolvedOptions().locale;

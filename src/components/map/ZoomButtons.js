@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import IconButton from '../IconButton';
+import { MAX_ZOOM, MIN_ZOOM } from './useViewport';
+
+const ZoomButtons = ({ zoom, onZoom }) => {
+  const { t } = useTranslation('map');
+
+  return (
+    <View style={styles.container}>
+      <IconButton
+        variant="surface"
+        icon="plus"
+        label={t('zoomIn')}
+        disabled={zoom >= MAX_ZOOM}
+        onPress={() => onZoom(1)}
+      />
+      <IconButton
+        variant="surface"
+        icon="minus"
+        label={t('zoomOut')}
+        disabled={zoom <= MIN_ZOOM}
+        onPress={() => onZoom(-1)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    zIndex: 2,
+    gap: spacing.xs,
+  },
+});
+
+export default ZoomButtons;

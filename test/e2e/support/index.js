@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export { blockApi } from './blockApi';
+export { test } from './fixtures';
+export { MAP_CENTER, offsetPoint } from './points';
+export {
+  CARDS,
+  PASSWORD,
+  createEmailAddress,
+  getPhotoPath,
+  getTimeFromNow,
+} from './testData';

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../hooks/useFormatters';
+import { LIMITED_FONT_SCALE } from '../theme';
+import AppText from './AppText';
+
+const Price = ({
+  priceCents,
+  originalPriceCents,
+  currency,
+  isOriginalBelow = false,
+  style,
+}) => {
+  const { t } = useTranslation('common');
+  const { formatMoney } = useFormatters();
+  const originalPrice =
+    originalPriceCents && formatMoney(originalPriceCents, currency);
+
+  return (
+    <View style={[styles.price, !isOriginalBelow && styles.reversed, style]}>
+      <AppText
+        variant="price"
+        color="primary"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
+        {formatMoney(priceCents, currency)}
+      </AppText>
+      {originalPrice ? (
+        <AppText
+          variant="secondary"
+          color="mutedText"
+          aria-label={t('controls.originalPrice', { price: originalPrice })}
+          style={styles.original}
+        >
+          {originalPrice}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end' },
+  reversed: { flexDirection: 'column-reverse' },
+  original: { textDecorationLine: 'line-through' },
+});
+
+export default Price;

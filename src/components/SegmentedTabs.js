@@ -1,0 +1,72 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { LIMITED_FONT_SCALE, radii, sizes, spacing, useTheme } from '../theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const VARIANT_COLORS = {
+  header: { track: 'headerTrack', content: 'onHeader' },
+  surface: { track: 'primaryContainer', content: 'primary' },
+};
+
+const SegmentedTabs = ({
+  options,
+  value,
+  onChange,
+  variant = 'header',
+  style,
+}) => {
+  const { colors } = useTheme();
+  const { track, content } = VARIANT_COLORS[variant];
+
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      style={[styles.track, { backgroundColor: colors[track] }, style]}
+      contentContainerStyle={styles.tabs}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.tab,
+              isSelected && { backgroundColor: colors.surface },
+            ]}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? 'primary' : content}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.label}
+            >
+              {option.count ? `${option.label} ${option.count}` : option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: { flexGrow: 0, flexShrink: 0, borderRadius: radii.button },
+  tabs: { flexGrow: 1, padding: 3 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: 13,
+  },
+  label: { fontSize: 14 },
+});
+
+export default SegmentedTabs;

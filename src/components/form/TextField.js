@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import FieldFrame from './FieldFrame';
+import { fieldStyles, getFieldColors } from './fieldStyles';
+
+const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false };
+
+const TextField = ({
+  label,
+  error,
+  hint,
+  icon,
+  prefix,
+  isPassword = false,
+  hasCounter = false,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) => {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { value = '', maxLength, multiline, editable = true } = inputProps;
+
+  const handleFocus = event => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+  const handleBlur = event => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={hint}
+      counter={hasCounter && `${value.length}/${maxLength}`}
+      style={style}
+    >
+      <View
+        style={[
+          fieldStyles.box,
+          getFieldColors(colors, { error, isFocused }),
+          !editable && fieldStyles.disabled,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color="mutedText" />}
+        {prefix ? <AppText color="mutedText">{prefix}</AppText> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          placeholderTextColor={colors.mutedText}
+          cursorColor={colors.primary}
+          secureTextEntry={isPassword && !isRevealed}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            fieldStyles.input,
+            multiline && styles.multiline,
+            { color: colors.text },
+            inputStyle,
+          ]}
+          {...(isPassword && PASSWORD_PROPS)}
+          {...inputProps}
+        />
+        {isPassword && (
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={
+              isRevealed
+                ? t('controls.hidePassword')
+                : t('controls.showPassword')
+            }
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={fieldStyles.trailingButton}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  multiline: {
+    minHeight: 104,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
+});
+
+export default TextField;

@@ -1,0 +1,45 @@
+import { createContext, useContext, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Dialog from './Dialog';
+
+const DialogContext = createContext(null);
+
+/** `confirm(options)` resolves to the user's choice; `alert(options)` when closed. */
+export const useDialog = () => useContext(DialogContext);
+
+/** Hosts the app's one dialog. Concurrent requests are shown in order. */
+const DialogProvider = ({ children }) => {
+  const { t } = useTranslation('common');
+  const [requests, setRequests] = useState([]);
+  const [request] = requests;
+
+  const dialog = useMemo(() => {
+    const enqueueRequest = options =>
+      new Promise(resolve =>
+        setRequests(queue => [...queue, { options, resolve }]),
+      );
+    return {
+      alert: ({ confirmTitle = t('actions.ok'), ...options }) =>
+        enqueueRequest({ ...options, confirmTitle }),
+      confirm: ({
+        confirmTitle = t('actions.confirm'),
+        cancelTitle = t('actions.cancel'),
+        ...options
+      }) => enqueueRequest({ ...options, confirmTitle, cancelTitle }),
+    };
+  }, [t]);
+
+  const closeDialog = isConfirmed => {
+    setRequests(queue => queue.filter(queued => queued !== request));
+    request.resolve(isConfirmed);
+  };
+
+  return (
+    <DialogContext value={dialog}>
+      {children}
+      {request && <Dialog {...request.options} onClose={closeDialog} />}
+    </DialogContext>
+  );
+};
+
+export default DialogProvider;

@@ -1,0 +1,98 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
+import { getPageItems } from '../../utils/pages';
+import { useScrollProps } from '../layout/useScrollProps';
+import Notice from '../Notice';
+import ErrorState from './ErrorState';
+import RefreshErrorNotice from './RefreshErrorNotice';
+import SkeletonList from './SkeletonList';
+
+const getItemKey = item => item.id;
+
+/** A FlatList over an infinite query whose pages are {items, nextCursor}. */
+const PagedList = ({
+  query,
+  skeleton = <SkeletonList />,
+  empty,
+  header,
+  fallbackItems,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}) => {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const { currentData, isError, isFetching, isFetchNextPageError } = query;
+  const items = useMemo(
+    () => (currentData ? getPageItems(currentData) : fallbackItems),
+    [currentData, fallbackItems],
+  );
+  const scrollProps = useScrollProps({
+    onRefresh: () =>
+      Promise.all([!query.isUninitialized && query.refetch(), onRefresh?.()]),
+    contentStyle: contentContainerStyle,
+  });
+  const isStale = isError && !isFetchNextPageError && items?.length > 0;
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !isFetching && !isError) {
+      query.fetchNextPage();
+    }
+  };
+
+  const renderEmpty = () => {
+    if (isError) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return items ? empty : skeleton;
+  };
+
+  const renderFooter = () => {
+    if (query.isFetchingNextPage) {
+      return (
+        <ActivityIndicator
+          aria-label={t('states.loading')}
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      );
+    }
+    return isFetchNextPageError ? (
+      <Notice
+        message={t('states.nextPageFailed')}
+        actionTitle={t('actions.retry')}
+        onActionPress={query.fetchNextPage}
+      />
+    ) : null;
+  };
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getItemKey}
+      keyboardDismissMode="on-drag"
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        header || isStale ? (
+          <View style={styles.header}>
+            {header}
+            {isStale && <RefreshErrorNotice onRetry={query.refetch} />}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={renderEmpty()}
+      ListFooterComponent={renderFooter()}
+      {...scrollProps}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  spinner: { padding: spacing.md },
+});
+
+export default PagedList;

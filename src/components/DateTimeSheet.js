@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import BottomSheet from './BottomSheet';
+import BottomSheet from './overlays/BottomSheet';
 import Button from './Button';
 
 /** The sheet around a date or time picker that has no dialog of its own. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetTileMetadataQuery } from '../../api';
-import { useConfig, useServices } from '../../context';
+import { useConfig, useServices } from '../../context/ServicesProvider';
 import { radii } from '../../theme';
 import MapCaption from './MapCaption';
 import { isInBounds } from './projection';

@@ -9,7 +9,7 @@ import {
   toViewportPosition,
 } from './projection';
 import TileMapPin from './TileMapPin';
-import useViewport from './useViewport';
+import { useViewport } from './useViewport';
 import ZoomButtons from './ZoomButtons';
 
 // Below this zoom, the labels of neighbouring stores overlap.

@@ -7,7 +7,7 @@ export const MAX_ZOOM = 18;
 const EDGE_MARGIN = 24;
 
 /** The visible area: it follows `center` and `zoom` until the user pans or zooms. */
-const useViewport = ({ center, zoom, isInteractive }) => {
+export const useViewport = ({ center, zoom, isInteractive }) => {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState({ center, zoom });
   const [target, setTarget] = useState({ center, zoom });
@@ -46,5 +46,3 @@ const useViewport = ({ center, zoom, isInteractive }) => {
 
   return { viewport, handleLayout, panBy, zoomBy };
 };
-
-export default useViewport;

@@ -10,5 +10,7 @@ const createDirectoryPattern = name => {
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_URL, which `npm run dev` sets, so a new value needs a new cache.
+  cacheVersion: process.env.API_URL ?? '',
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
 });

@@ -14,12 +14,19 @@ from lastloaf.database import db
 from lastloaf.extensions import init_limiter, init_socketio
 from lastloaf.gateways import Gateways
 from lastloaf.geo import routes as geo_routes
+from lastloaf.listings import browse_routes, photo_routes
+from lastloaf.listings import routes as listing_routes
+from lastloaf.stores import routes as store_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
 BLUEPRINTS = [
     health.blueprint,
     geo_routes.blueprint,
+    store_routes.blueprint,
+    listing_routes.blueprint,
+    browse_routes.blueprint,
+    photo_routes.blueprint,
 ]
 
 

@@ -5,7 +5,12 @@ from typing import Any
 
 from celery import Task
 
-PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = []
+from lastloaf.listings import tasks as listing_tasks
+
+PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
+    (listing_tasks.expire_listings, timedelta(minutes=1)),
+    (listing_tasks.delete_expired_photos, timedelta(minutes=10)),
+]
 
 
 def build_beat_schedule() -> dict[str, dict[str, object]]:

@@ -15,7 +15,7 @@ from lastloaf.listings.signals import AnnouncementReason, allergens_added, listi
 from lastloaf.listings.stock import sync_stock_status
 from lastloaf.stores.models import Store
 from lastloaf.stores.queries import lock_store_for_editing
-from lastloaf.stores.signals import store_search_fields_changed
+from lastloaf.stores.signals import store_updated
 
 # Requested status -> the statuses that it can be requested from.
 STATUS_SOURCES = {
@@ -80,10 +80,12 @@ def delete_listing(listing: Listing) -> None:
     db.session.commit()
 
 
-@store_search_fields_changed.connect
-def refresh_search_fields(store: Store) -> None:
+@store_updated.connect
+def copy_store_fields(store: Store) -> None:
     for listing in lock_listings(and_(IS_UNEXPIRED, Listing.store_id == store.id)):
         listing.copy_search_fields()
+        # Only drafts can be affected: the country is locked before a store becomes active.
+        listing.currency = store.currency
 
 
 def _lock_for_editing(listing: Listing) -> None:
@@ -120,7 +122,7 @@ def _normalize_declarations(listing: Listing) -> None:
 
 
 def _change_status(listing: Listing, status: ListingStatus) -> None:
-    if listing.status not in STATUS_SOURCES[status]:
+    if listing.status not in STATUS_SOURCES.get(status, ()):
         message = f"listing {listing.id} cannot change from {listing.status} to {status}"
         raise ConflictError(message, code="invalidListingStatus")
     if status is ListingStatus.ACTIVE:

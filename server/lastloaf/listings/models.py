@@ -7,7 +7,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lastloaf.database import Entity, get_current_time
+from lastloaf.listings.photo_urls import PhotoSize, build_card_photo_url, build_photo_url
 from lastloaf.listings.search_text import normalize_search_text
+from lastloaf.money import divide_half_up
 from lastloaf.stores.models import Store
 
 
@@ -55,6 +57,10 @@ class Photo(Entity):
     )
     # NULL once a listing has used the photo: orders show it after the listing is gone.
     expires_at: Mapped[datetime | None]
+
+
+def calculate_percent_saved(original_price_cents: int, price_cents: int) -> int:
+    return divide_half_up(100 * (original_price_cents - price_cents), original_price_cents)
 
 
 def build_location_index(name: str, *columns: str) -> Index:
@@ -120,6 +126,18 @@ class Listing(Entity):
     @property
     def cover_photo_id(self) -> UUID | None:
         return self.photo_ids[0] if self.photo_ids else None
+
+    @property
+    def card_photo_url(self) -> str | None:
+        return build_card_photo_url(self.cover_photo_id)
+
+    @property
+    def photo_urls(self) -> list[str]:
+        return [build_photo_url(photo_id, PhotoSize.FULL) for photo_id in self.photo_ids]
+
+    @property
+    def percent_saved(self) -> int:
+        return calculate_percent_saved(self.original_price_cents, self.price_cents)
 
     def copy_search_fields(self) -> None:
         self.lat = self.store.lat

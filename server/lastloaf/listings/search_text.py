@@ -1,18 +1,17 @@
-"""Normalization that makes search ignore case, accents and spacing."""
+"""Normalization that makes search ignore case, accents, spacing, hyphens and apostrophes."""
 
-import unicodedata
+from lastloaf.geo.text import fold_text
 
-# Letters that have no Unicode decomposition, and the punctuation that phone keyboards substitute.
-REPLACEMENTS = str.maketrans(
-    {"æ": "ae", "đ": "d", "ð": "d", "ł": "l", "œ": "oe", "ø": "o", "þ": "th", "-": " "}
-    | {"\N{LATIN SMALL LETTER DOTLESS I}": "i"}
-    | dict.fromkeys("'\N{LEFT SINGLE QUOTATION MARK}\N{RIGHT SINGLE QUOTATION MARK}", "")
-)
+PUNCTUATION_REPLACEMENTS = str.maketrans({"-": " ", "'": ""})
+LIKE_ESCAPES = str.maketrans({character: "\\" + character for character in "\\%_"})
+MAX_QUERY_WORD_COUNT = 8
 
 
 def normalize_search_text(text: str) -> str:
-    characters = unicodedata.normalize("NFKD", text).casefold().translate(REPLACEMENTS)
-    base_characters = "".join(
-        character for character in characters if not unicodedata.combining(character)
-    )
-    return " ".join(base_characters.split())
+    return " ".join(fold_text(text).translate(PUNCTUATION_REPLACEMENTS).split())
+
+
+def build_like_patterns(query: str) -> list[str]:
+    """Return one LIKE pattern for each word of `query`, with its wildcards escaped."""
+    words = normalize_search_text(query).split()[:MAX_QUERY_WORD_COUNT]
+    return [f"%{word.translate(LIKE_ESCAPES)}%" for word in words]

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lastloaf.accounts.models import User
 from lastloaf.database import Entity
+from lastloaf.geo.points import Point
 from lastloaf.money import divide_half_up
 
 
@@ -53,8 +54,12 @@ class Store(Entity):
     owner: Mapped[User | None] = relationship()
 
     @property
-    def point(self) -> dict[str, float]:
-        return {"lat": self.lat, "lng": self.lng}
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
+
+    @point.setter
+    def point(self, point: Point) -> None:
+        self.lat, self.lng = point.lat, point.lng
 
     @property
     def zone_info(self) -> ZoneInfo:

@@ -1,4 +1,4 @@
 from blinker import Namespace
 
-# Sent inside the transaction, with the locked Store as sender, when its name or pin changes.
-store_search_fields_changed = Namespace().signal("store-search-fields-changed")
+# Sent inside the transaction of an owner's edit, with the locked Store as sender.
+store_updated = Namespace().signal("store-updated")

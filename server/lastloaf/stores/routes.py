@@ -1,0 +1,70 @@
+from typing import Any
+from uuid import UUID
+
+import click
+
+from lastloaf.accounts.authentication import get_current_user, login_required
+from lastloaf.api.openapi import Blueprint
+from lastloaf.database import db
+from lastloaf.errors import NotFoundError
+from lastloaf.stores import editing, lifecycle, queries
+from lastloaf.stores.models import Store
+from lastloaf.stores.schemas import (
+    CreateStoreSchema,
+    OwnStoreSchema,
+    StoreSchema,
+    UpdateStoreSchema,
+)
+
+blueprint = Blueprint("stores", __name__, description="Stores", cli_group=None)
+
+
+@blueprint.post("/stores")
+@login_required
+@blueprint.arguments(CreateStoreSchema, as_kwargs=True)
+@blueprint.response(201, OwnStoreSchema)
+def create_store(**fields: Any) -> Store:
+    """Create the user's store as a draft and grant the operator role."""
+    return editing.create_store(get_current_user(), **fields)
+
+
+@blueprint.get("/me/store")
+@login_required
+@blueprint.response(200, OwnStoreSchema)
+def get_own_store() -> Store:
+    """Get the user's store."""
+    user = get_current_user()
+    store = queries.find_store_by_owner(user)
+    if store is None:
+        raise NotFoundError(f"user {user.id} has no store")
+    return store
+
+
+@blueprint.get("/stores/<uuid:store_id>")
+@login_required
+@blueprint.response(200, StoreSchema)
+def get_store(store_id: UUID) -> Store:
+    """Get a store's public details."""
+    return queries.get_store(store_id)
+
+
+@blueprint.patch("/stores/<uuid:store_id>")
+@login_required
+@blueprint.arguments(UpdateStoreSchema, as_kwargs=True)
+@blueprint.response(200, OwnStoreSchema)
+def update_store(store_id: UUID, **changes: Any) -> Store:
+    """Edit the user's store. A changed address needs `point` too."""
+    return editing.update_store(queries.get_owned_store(store_id, get_current_user()), **changes)
+
+
+@blueprint.cli.command("suspend-store")
+@click.argument("store_id", type=click.UUID)
+def suspend_store(store_id: UUID) -> None:
+    """Hide a store's offers and stop its schedules. Its open orders continue."""
+    try:
+        store = queries.get_store(store_id)
+    except NotFoundError as error:
+        raise click.ClickException(str(error)) from error
+    lifecycle.suspend_store(store)
+    db.session.commit()
+    click.echo(f"Suspended {store.name}.")

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -13,6 +14,33 @@ def upgrade() -> None:
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("time_zones", sa.ARRAY(sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_countries")),
+    )
+    op.create_table(
+        "email_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("verifier_digest", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_links")),
+        sa.UniqueConstraint("verifier_digest", name=op.f("uq_email_links_verifier_digest")),
+    )
+    op.create_index(op.f("ix_email_links_email"), "email_links", ["email"], unique=False)
+    op.create_index(op.f("ix_email_links_expires_at"), "email_links", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_email_links_next_attempt_at"),
+        "email_links",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_table(
         "postcodes",
@@ -53,11 +81,265 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gist",
     )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lng", sa.Double(), nullable=True),
+        sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("alert_emails_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("excluded_allergens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_roles"), "users", ["roles"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_photos_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        op.f("ix_photos_expires_at"),
+        "photos",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "shop", "cafe", "bakery", "grocer", name="storetype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("default_pickup_start", sa.Time(), nullable=False),
+        sa.Column("default_pickup_end", sa.Time(), nullable=False),
+        sa.Column("pickup_instructions", sa.Text(), nullable=False),
+        sa.Column("payout_account_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "active", "suspended", name="storestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("closed_until", sa.Date(), nullable=True),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_stores_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_stores_owner_id")),
+        sa.UniqueConstraint("payout_account_id", name=op.f("uq_stores_payout_account_id")),
+    )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "meals",
+                "bakery",
+                "grocery",
+                "drinks",
+                "other",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("original_price_cents", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("quantity_total", sa.Integer(), nullable=False),
+        sa.Column("quantity_left", sa.Integer(), nullable=False),
+        sa.Column("pickup_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("available_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "active",
+                "paused",
+                "soldOut",
+                "expired",
+                name="listingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("allergens", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("may_contain_allergens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("diet_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column(
+            "expiry_type",
+            sa.Enum("useBy", "bestBefore", name="expirytype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("source_listing_id", sa.Uuid(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "0 < price_cents AND price_cents < original_price_cents", name=op.f("ck_listings_price")
+        ),
+        sa.CheckConstraint("pickup_start < pickup_end", name=op.f("ck_listings_pickup_window")),
+        sa.CheckConstraint(
+            "quantity_left BETWEEN 0 AND quantity_total", name=op.f("ck_listings_quantity_left")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_listings_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+    )
+    op.create_index(
+        op.f("ix_listings_available_until"),
+        "listings",
+        ["available_until"],
+        unique=False,
+        postgresql_where=sa.text("listings.status IN ('active', 'paused', 'soldOut')"),
+    )
+    op.create_index(
+        "ix_listings_category_location",
+        "listings",
+        ["category", sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.create_index(
+        "ix_listings_location",
+        "listings",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.create_index(
+        "ix_listings_location_search_text",
+        "listings",
+        [sa.literal_column("point(lng, lat)"), "search_text"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.create_index(
+        op.f("ix_listings_store_id_pickup_start_id"),
+        "listings",
+        ["store_id", "pickup_start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_unexpired",
+        "listings",
+        ["store_id"],
+        unique=False,
+        postgresql_where=sa.text("listings.status <> 'expired'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_listings_unexpired",
+        table_name="listings",
+        postgresql_where=sa.text("listings.status <> 'expired'"),
+    )
+    op.drop_index(op.f("ix_listings_store_id_pickup_start_id"), table_name="listings")
+    op.drop_index(
+        "ix_listings_location_search_text",
+        table_name="listings",
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.drop_index(
+        "ix_listings_location",
+        table_name="listings",
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.drop_index(
+        "ix_listings_category_location",
+        table_name="listings",
+        postgresql_using="gist",
+        postgresql_where=sa.text("listings.status = 'active'"),
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
+    )
+    op.drop_index(
+        op.f("ix_listings_available_until"),
+        table_name="listings",
+        postgresql_where=sa.text("listings.status IN ('active', 'paused', 'soldOut')"),
+    )
+    op.drop_table("listings")
+    op.drop_table("stores")
+    op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
+    op.drop_index(
+        op.f("ix_photos_expires_at"),
+        table_name="photos",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_users_roles"), table_name="users", postgresql_using="gin")
+    op.drop_table("users")
     op.drop_index("ix_towns_point", table_name="towns", postgresql_using="gist")
     op.drop_table("towns")
     op.drop_table("town_names")
     op.drop_table("postcodes")
+    op.drop_index(
+        op.f("ix_email_links_next_attempt_at"),
+        table_name="email_links",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
+    op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
+    op.drop_table("email_links")
     op.drop_table("countries")

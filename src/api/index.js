@@ -1,0 +1,14 @@
+export { api } from './baseApi';
+export { tokenRejected } from './baseQuery';
+export * from './endpoints/accounts';
+export * from './endpoints/devices';
+export * from './endpoints/follows';
+export * from './endpoints/geo';
+export * from './endpoints/listings';
+export * from './endpoints/orders';
+export * from './endpoints/photos';
+export * from './endpoints/sales';
+export * from './endpoints/schedules';
+export * from './endpoints/storeOrders';
+export * from './endpoints/stores';
+export * from './endpoints/support';

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { openSocket } from '../../api/socketClient';
+import { useConfig } from '../../context/ServicesProvider';
+import { selectInstallationId } from '../../redux/deviceSlice';
+import { selectToken } from '../../redux/sessionSlice';
+import { SOCKET_EVENT_ACTIONS } from '../../redux/socketEvents';
+import { useAppState } from '../useAppState';
+import { useIsOnline } from '../useIsOnline';
+
+/** Holds a socket while the user is signed in, online and in the app. */
+export const useLiveUpdates = () => {
+  const dispatch = useDispatch();
+  const { apiUrl } = useConfig();
+  const token = useSelector(selectToken);
+  const deviceToken = useSelector(selectInstallationId);
+  const isActive = useAppState();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!token || !isActive || !isOnline) {
+      return;
+    }
+    const socket = openSocket({ apiUrl, token, deviceToken });
+    Object.entries(SOCKET_EVENT_ACTIONS).forEach(([eventName, createAction]) =>
+      socket.on(eventName, payload => dispatch(createAction(payload))),
+    );
+    return () => socket.disconnect();
+  }, [apiUrl, deviceToken, dispatch, isActive, isOnline, token]);
+};

@@ -1,0 +1,26 @@
+import { useSelector } from 'react-redux';
+
+import { useGetMeQuery } from '../api';
+import { useDeviceRegistration } from '../hooks/lifecycle/useDeviceRegistration';
+import { useIncomingLinks } from '../hooks/lifecycle/useIncomingLinks';
+import { useLanguageSync } from '../hooks/lifecycle/useLanguageSync';
+import { useLiveUpdates } from '../hooks/lifecycle/useLiveUpdates';
+import { useRefetchTriggers } from '../hooks/lifecycle/useRefetchTriggers';
+import { selectIsSignedIn } from '../redux/sessionSlice';
+
+/** Runs the app-wide effects in a leaf, so that they re-render no screen. */
+const AppLifecycle = () => {
+  const isSignedIn = useSelector(selectIsSignedIn);
+
+  useRefetchTriggers();
+  // Each response updates the session's user and refreshes a stale token.
+  useGetMeQuery(undefined, { skip: !isSignedIn });
+  useLanguageSync();
+  useDeviceRegistration();
+  useLiveUpdates();
+  useIncomingLinks();
+
+  return null;
+};
+
+export default AppLifecycle;

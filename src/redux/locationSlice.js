@@ -1,0 +1,50 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { isSignInAction } from './sessionSlice';
+
+const DEFAULT_RADIUS_KM = 3;
+
+export const locationSlice = createSlice({
+  name: 'location',
+  initialState: {
+    /** @type {{point: object, name: string | null, source: 'device' | 'manual'} | null} */
+    place: null,
+    radiusKm: DEFAULT_RADIUS_KM,
+    isPromptDismissed: false,
+  },
+  reducers: {
+    placeChanged: (state, { payload: place }) => {
+      state.place = place;
+    },
+    placeNamed: (state, { payload: name }) => {
+      state.place.name = name;
+    },
+    radiusChanged: (state, { payload: radiusKm }) => {
+      state.radiusKm = radiusKm;
+    },
+    locationPromptDismissed: state => {
+      state.isPromptDismissed = true;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isSignInAction, (state, { payload: { user } }) => {
+      if (user.homePoint) {
+        state.place = { point: user.homePoint, name: null, source: 'manual' };
+      }
+    }),
+  selectors: {
+    selectPlace: state => state.place,
+    selectRadiusKm: state => state.radiusKm,
+    selectNeedsLocationPrompt: state =>
+      state.place === null && !state.isPromptDismissed,
+  },
+});
+
+export const {
+  locationPromptDismissed,
+  placeChanged,
+  placeNamed,
+  radiusChanged,
+} = locationSlice.actions;
+export const { selectNeedsLocationPrompt, selectPlace, selectRadiusKm } =
+  locationSlice.selectors;

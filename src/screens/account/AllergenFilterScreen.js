@@ -1,0 +1,3 @@
+const AllergenFilterScreen = () => null;
+
+export default AllergenFilterScreen;

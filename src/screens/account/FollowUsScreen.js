@@ -1,0 +1,3 @@
+const FollowUsScreen = () => null;
+
+export default FollowUsScreen;

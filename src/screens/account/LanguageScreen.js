@@ -1,0 +1,3 @@
+const LanguageScreen = () => null;
+
+export default LanguageScreen;

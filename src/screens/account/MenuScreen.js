@@ -1,0 +1,3 @@
+const MenuScreen = () => null;
+
+export default MenuScreen;

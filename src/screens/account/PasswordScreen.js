@@ -1,0 +1,3 @@
+const PasswordScreen = () => null;
+
+export default PasswordScreen;

@@ -1,0 +1,3 @@
+const EmailLinkRedeemScreen = () => null;
+
+export default EmailLinkRedeemScreen;

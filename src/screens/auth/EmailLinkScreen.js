@@ -1,0 +1,3 @@
+const EmailLinkScreen = () => null;
+
+export default EmailLinkScreen;

@@ -1,0 +1,3 @@
+const CartScreen = () => null;
+
+export default CartScreen;

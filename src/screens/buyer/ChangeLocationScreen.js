@@ -1,0 +1,3 @@
+const ChangeLocationScreen = () => null;
+
+export default ChangeLocationScreen;

@@ -1,0 +1,3 @@
+const FollowingScreen = () => null;
+
+export default FollowingScreen;

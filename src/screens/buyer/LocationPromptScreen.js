@@ -1,0 +1,3 @@
+const LocationPromptScreen = () => null;
+
+export default LocationPromptScreen;

@@ -1,0 +1,3 @@
+const OrderDetailScreen = () => null;
+
+export default OrderDetailScreen;

@@ -1,0 +1,3 @@
+const OrdersScreen = () => null;
+
+export default OrdersScreen;

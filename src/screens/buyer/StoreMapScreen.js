@@ -1,0 +1,3 @@
+const StoreMapScreen = () => null;
+
+export default StoreMapScreen;

@@ -1,0 +1,3 @@
+const StoreScreen = () => null;
+
+export default StoreScreen;

@@ -1,0 +1,3 @@
+const SalesScreen = () => null;
+
+export default SalesScreen;

@@ -1,0 +1,3 @@
+const ScheduleEditorScreen = () => null;
+
+export default ScheduleEditorScreen;

@@ -1,0 +1,3 @@
+const SchedulesScreen = () => null;
+
+export default SchedulesScreen;

@@ -1,0 +1,3 @@
+const StoreListingsScreen = () => null;
+
+export default StoreListingsScreen;

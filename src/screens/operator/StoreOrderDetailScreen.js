@@ -1,0 +1,3 @@
+const StoreOrderDetailScreen = () => null;
+
+export default StoreOrderDetailScreen;

@@ -1,0 +1,3 @@
+const StoreOrdersScreen = () => null;
+
+export default StoreOrdersScreen;

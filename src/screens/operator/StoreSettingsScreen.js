@@ -1,0 +1,3 @@
+const StoreSettingsScreen = () => null;
+
+export default StoreSettingsScreen;

@@ -1,0 +1,3 @@
+const StoreSetupScreen = () => null;
+
+export default StoreSetupScreen;

@@ -1,0 +1,3 @@
+const VerifyPickupScreen = () => null;
+
+export default VerifyPickupScreen;

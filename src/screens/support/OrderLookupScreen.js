@@ -1,0 +1,3 @@
+const OrderLookupScreen = () => null;
+
+export default OrderLookupScreen;

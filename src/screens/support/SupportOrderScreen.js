@@ -1,0 +1,3 @@
+const SupportOrderScreen = () => null;
+
+export default SupportOrderScreen;

@@ -1,0 +1,3 @@
+const SupportThreadScreen = () => null;
+
+export default SupportThreadScreen;

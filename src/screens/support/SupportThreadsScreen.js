@@ -1,0 +1,3 @@
+const SupportThreadsScreen = () => null;
+
+export default SupportThreadsScreen;

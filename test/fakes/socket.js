@@ -1,0 +1,11 @@
+/** Replaces socket.io-client in every test, so that none opens a connection. */
+export const io = jest.fn(() => {
+  const listeners = new Map();
+  return {
+    on: (eventName, listener) => listeners.set(eventName, listener),
+    disconnect: jest.fn(() => listeners.clear()),
+    emitFromServer: (eventName, payload) => listeners.get(eventName)?.(payload),
+  };
+});
+
+export const getLatestSocket = () => io.mock.results.at(-1)?.value;

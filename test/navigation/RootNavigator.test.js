@@ -1,0 +1,118 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { locationPromptDismissed } from '../../src/redux/locationSlice';
+import { buildId, buildSession, buildUser } from '../fakes/fixtures';
+import { callEndpoint, fakeApi, renderApp } from '../helpers';
+
+const id = buildId(1);
+const user = buildUser({ roles: ['buyer', 'operator', 'support'] });
+
+const waitForRoute = (navigationRef, expectedRoute) =>
+  waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute),
+  );
+
+test.each([
+  ['SignIn', { user: null }],
+  ['LocationPrompt', { place: null }],
+  ['Home', {}],
+  ['StoreOrders', { mode: 'operator' }],
+  ['Inbox', { mode: 'support' }],
+])('the app starts on %s', async (name, options) => {
+  const { navigationRef } = await renderApp(options);
+
+  expect(navigationRef.getCurrentRoute().name).toBe(name);
+});
+
+test('dismissing the location prompt leads to Home', async () => {
+  const { navigationRef, store } = await renderApp({ place: null });
+
+  await act(async () => store.dispatch(locationPromptDismissed()));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
+});
+
+test('the Orders tab counts new orders', async () => {
+  fakeApi.on('GET /stores/{id}/order-counts', {
+    new: 7,
+    confirmed: 0,
+    ready: 0,
+  });
+
+  await renderApp({ mode: 'operator' });
+
+  expect(
+    await screen.findByRole('tab', { name: /Orders.*7/ }),
+  ).toBeOnTheScreen();
+});
+
+describe('links', () => {
+  test.each([
+    [`orders/${id}`, 'OrderDetail', { orderId: id }],
+    [`listings/${id}`, 'ListingDetail', { listingId: id }],
+    [`support/${id}`, 'SupportThread', { threadId: id }],
+    [`store-orders/${id}`, 'StoreOrderDetail', { orderId: id }],
+    [`inbox/${id}`, 'SupportThread', { threadId: id }],
+  ])('%s opens %s', async (path, name, params) => {
+    const { navigationRef, services } = await renderApp({ user });
+
+    await act(async () => services.linking.emitUrl(`lastloaf://${path}`));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
+  });
+
+  test.each([
+    `store-orders/${id}`,
+    'orders/../me',
+    'orders',
+    'constructor',
+    'payment-return',
+    'sign-in?code=abc',
+  ])('%s is ignored for a signed-in buyer', async path => {
+    const { navigationRef, services } = await renderApp();
+
+    await act(async () => services.linking.emitUrl(`lastloaf://${path}`));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  });
+
+  test('a cold start by notification leaves the tabs underneath', async () => {
+    const { navigationRef } = await renderApp({
+      user,
+      services: {
+        notifications: { getInitialLink: async () => `store-orders/${id}` },
+      },
+    });
+    await waitForRoute(navigationRef, { name: 'StoreOrderDetail' });
+
+    await act(async () => navigationRef.goBack());
+
+    expect(navigationRef.getCurrentRoute().name).toBe('StoreOrders');
+  });
+
+  test('a cold start by email link opens its redemption', async () => {
+    const { navigationRef } = await renderApp({
+      user: null,
+      services: {
+        linking: { getInitialUrl: async () => 'lastloaf://sign-in?code=a-B_1' },
+      },
+    });
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'EmailLinkRedeem',
+      params: { code: 'a-B_1' },
+    });
+  });
+
+  test('a link waits for sign-in', async () => {
+    const { navigationRef, services, store } = await renderApp({ user: null });
+    fakeApi.on('POST /auth/login', buildSession());
+    await act(async () => services.notifications.emitPress(`orders/${id}`));
+
+    await act(() => callEndpoint(store, 'login', {}));
+
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute().name).toBe('OrderDetail'),
+    );
+  });
+});

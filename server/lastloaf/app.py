@@ -4,6 +4,8 @@ from flask import Flask
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from lastloaf.accounts import commands as account_commands
+from lastloaf.accounts import routes as account_routes
 from lastloaf.api import health
 from lastloaf.api.error_handlers import register_error_handlers
 from lastloaf.api.openapi import OPENAPI_SETTINGS, Api
@@ -16,6 +18,8 @@ from lastloaf.gateways import Gateways
 from lastloaf.geo import routes as geo_routes
 from lastloaf.listings import browse_routes, photo_routes
 from lastloaf.listings import routes as listing_routes
+from lastloaf.notifications import routes as notification_routes
+from lastloaf.notifications.sockets import init_sockets
 from lastloaf.stores import routes as store_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -27,6 +31,9 @@ BLUEPRINTS = [
     listing_routes.blueprint,
     browse_routes.blueprint,
     photo_routes.blueprint,
+    account_routes.blueprint,
+    account_commands.blueprint,
+    notification_routes.blueprint,
 ]
 
 
@@ -38,6 +45,7 @@ def create_app(config: Config, gateways: Gateways) -> Flask:
     init_database(app, config)
     init_limiter(app, config)
     init_socketio(app, config)
+    init_sockets(app)
     init_celery(app, config).conf.beat_schedule = build_beat_schedule()
 
     api = Api(app)

@@ -5,11 +5,15 @@ from typing import Any
 
 from celery import Task
 
+from lastloaf.accounts.tasks import resend_email_links
 from lastloaf.listings import tasks as listing_tasks
+from lastloaf.notifications.tasks import resend_notifications
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (listing_tasks.expire_listings, timedelta(minutes=1)),
     (listing_tasks.delete_expired_photos, timedelta(minutes=10)),
+    (resend_email_links, timedelta(seconds=5)),
+    (resend_notifications, timedelta(seconds=5)),
 ]
 
 

@@ -10,6 +10,8 @@ from lastloaf.emails.translations import Language
 from lastloaf.geo.points import Point
 from lastloaf.retries import Deliverable
 
+MAX_DISPLAY_NAME_LENGTH = 60
+
 
 class Role(StrEnum):
     BUYER = "buyer"

@@ -108,6 +108,81 @@ def upgrade() -> None:
         op.f("ix_users_roles"), "users", ["roles"], unique=False, postgresql_using="gin"
     )
     op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
+    )
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "confirmed",
+                "ready",
+                "rejected",
+                "cancelled",
+                "newOrder",
+                "refunded",
+                "confirmationReminder",
+                "readyReminder",
+                "allergenUpdate",
+                "receipt",
+                "supportMessage",
+                "listingAlert",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "acknowledged",
+                "emailed",
+                "skipped",
+                "failed",
+                name="notificationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"),
+        "notifications",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -328,6 +403,15 @@ def downgrade() -> None:
         postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
     op.drop_table("photos")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_next_attempt_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_users_roles"), table_name="users", postgresql_using="gin")
     op.drop_table("users")
     op.drop_index("ix_towns_point", table_name="towns", postgresql_using="gist")

@@ -1,4 +1,10 @@
-const concurrently = require('concurrently');
+const {
+  KillOnSignal,
+  LogError,
+  LogOutput,
+  Logger,
+  createConcurrently,
+} = require('concurrently');
 const { waitForPort } = require('./ports');
 const { SetupError } = require('./SetupError');
 
@@ -21,14 +27,24 @@ class ProcessGroup {
   /** Starts `processes` (see defineProcesses) and resolves once all their ports are open. */
   async start(processes) {
     this.signal.throwIfAborted();
-    const { commands, result } = concurrently(
+    const logger = new Logger({});
+    const { commands, result } = createConcurrently(
       Object.entries(processes).map(([name, { command, cwd, env }]) => ({
         name,
         command: `exec ${command.map(quoteArgument).join(' ')}`,
         cwd,
         env,
       })),
-      { outputStream: this.#outputStream, prefixColors: ['auto'] },
+      {
+        logger,
+        outputStream: this.#outputStream,
+        prefixColors: ['auto'],
+        controllers: [
+          new LogError({ logger }),
+          new LogOutput({ logger }),
+          new KillOnSignal({ process }),
+        ],
+      },
     );
     this.#runs.push({ commands, exited: Promise.allSettled([result]) });
     for (const { name, close } of commands) {

@@ -37,7 +37,7 @@ export class TestApi extends HttpClient {
 
   async createAgent() {
     const account = await this.createBuyer({ displayName: 'Sam Okafor' });
-    await runServerCommand(['flask', 'grant-support', account.email], {
+    await runServerCommand(['flask', 'grant-support-role', account.email], {
       env: this.stack.environment,
       stdio: ['ignore', 'ignore', 'inherit'],
     });

@@ -1,0 +1,31 @@
+"""Demo accounts."""
+
+from functools import cache
+
+from sqlalchemy import select
+
+from dev.demo.client import ApiClient
+from dev.demo.data import ACCOUNTS, Json
+from lastloaf.accounts.models import Role, User
+from lastloaf.accounts.passwords import hash_password
+from lastloaf.database import db
+
+
+@cache
+def get_password_hash() -> str:
+    return hash_password(ACCOUNTS["password"])
+
+
+def sign_in(account: Json, role: Role = Role.BUYER) -> ApiClient:
+    """Return a client for `account`, first creating its user with `role` if it is absent."""
+    user = db.session.scalar(select(User).where(User.email == account["email"]))
+    if user is None:
+        user = User(
+            email=account["email"],
+            display_name=account["displayName"],
+            password_hash=get_password_hash(),
+            roles=sorted({Role.BUYER, role}),
+        )
+        db.session.add(user)
+        db.session.commit()
+    return ApiClient(user)

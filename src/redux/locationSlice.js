@@ -7,7 +7,7 @@ const DEFAULT_RADIUS_KM = 3;
 export const locationSlice = createSlice({
   name: 'location',
   initialState: {
-    /** @type {{point: object, name: string | null, source: 'device' | 'manual'} | null} */
+    /** @type {{point: import('../api/types').Point, name: string | null, source: 'device' | 'manual'} | null} */
     place: null,
     radiusKm: DEFAULT_RADIUS_KM,
     isPromptDismissed: false,

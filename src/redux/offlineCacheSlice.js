@@ -60,9 +60,12 @@ export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState: {
     nearbyList: null,
+    /** @type {import('../api/types').OwnStore | null} */
     ownStore: null,
+    /** @type {import('../api/types').BuyerOrder[]} */
     buyerOrders: [],
     buyerOrderLists: {},
+    /** @type {import('../api/types').StoreOrder[]} */
     storeOrders: [],
     storeOrderLists: {},
   },

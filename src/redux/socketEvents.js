@@ -30,6 +30,9 @@ const showPush = createAsyncThunk(
 export const SOCKET_EVENT_ACTIONS = {
   // The server does not replay the events that a disconnected socket missed.
   connect: () => invalidateTags(LIVE_TAGS),
+  // The server closes a socket whose token is revoked; /me then signs out.
+  disconnect: reason =>
+    invalidateTags(reason === 'io server disconnect' ? ['Me'] : []),
   'order:update': ({ orderId }) => invalidateTags(getOrderTags(orderId)),
   'thread:update': ({ threadId }) => invalidateTags(getThreadTags(threadId)),
   'store:update': ({ storeId }) => invalidateTags(getStoreTags(storeId)),

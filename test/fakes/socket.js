@@ -3,6 +3,7 @@ export const io = jest.fn(() => {
   const listeners = new Map();
   return {
     on: (eventName, listener) => listeners.set(eventName, listener),
+    connect: jest.fn(),
     disconnect: jest.fn(() => listeners.clear()),
     emitFromServer: (eventName, payload) => listeners.get(eventName)?.(payload),
   };

@@ -2,6 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import i18n from '../../src/i18n';
 import { languageOverrideChanged } from '../../src/redux/deviceSlice';
+import { selectIsSignedIn } from '../../src/redux/sessionSlice';
 import { signOut } from '../../src/redux/signOut';
 import {
   buildBuyerOrder,
@@ -93,6 +94,15 @@ test.each([
   await trigger(store);
 
   expect(getLatestSocket().disconnect).toHaveBeenCalled();
+});
+
+test('a socket closed for a revoked token signs out', async () => {
+  const { store } = await renderLifecycle();
+  fakeApi.fail('GET /me', 401, { code: 'unauthorized' });
+
+  await emitFromServer('disconnect', 'io server disconnect');
+
+  await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
 });
 
 describe('a push', () => {

@@ -1,3 +1,4 @@
+import { bindActionCreators } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -22,10 +23,9 @@ export const useLiveUpdates = () => {
     if (!token || !isActive || !isOnline) {
       return;
     }
-    const socket = openSocket({ apiUrl, token, deviceToken });
-    Object.entries(SOCKET_EVENT_ACTIONS).forEach(([eventName, createAction]) =>
-      socket.on(eventName, payload => dispatch(createAction(payload))),
+    return openSocket(
+      { apiUrl, token, deviceToken },
+      bindActionCreators(SOCKET_EVENT_ACTIONS, dispatch),
     );
-    return () => socket.disconnect();
   }, [apiUrl, deviceToken, dispatch, isActive, isOnline, token]);
 };

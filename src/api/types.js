@@ -1,0 +1,10 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @typedef {Schemas['User']} User */
+/** @typedef {Schemas['Point']} Point */
+/** @typedef {Schemas['OwnStore']} OwnStore */
+/** @typedef {Schemas['Listing']} Listing */
+/** @typedef {Schemas['BuyerOrder']} BuyerOrder */
+/** @typedef {Schemas['StoreOrder']} StoreOrder */
+
+export {};

@@ -76,7 +76,7 @@ const styles = {
     background: 'radial-gradient(circle at 50% 40%, #4a443e, #171412 85%)',
   },
   hint: {
-    maxWidth: 130,
+    maxWidth: 150,
     color: '#e8e2dc',
     font: '13px/1.35 NunitoSans-Regular, system-ui, sans-serif',
     textAlign: 'center',

@@ -19,6 +19,7 @@ const STYLES = `
     display: grid; gap: 1px; padding: 12px 16px; font: inherit; text-align: start;
     cursor: pointer; pointer-events: auto;
   }
+  :is(.system-banners, .system-dialog) strong { font: 15px/1.35 NunitoSans-Bold; }
   .system-banners small { opacity: 0.7; }
   .system-dialog { width: 260px; padding: 20px; }
   .system-dialog::backdrop { background: #0006; }

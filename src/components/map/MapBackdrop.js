@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { getViewportOrigin } from './projection';
 
 const CELL_SIZE = 32;
+const HALO_RADII = [30, 56, 88];
 
 const getLineOffsets = (start, length) =>
   Array.from(
@@ -12,7 +13,7 @@ const getLineOffsets = (start, length) =>
   );
 
 /** Shown where no tile exists: a grid that moves with the map, as invented streets would mislead. */
-const MapBackdrop = ({ viewport }) => {
+const MapBackdrop = ({ viewport, haloPosition }) => {
   const { colors } = useTheme();
   const { width, height } = viewport;
   const origin = getViewportOrigin(viewport);
@@ -30,6 +31,18 @@ const MapBackdrop = ({ viewport }) => {
         strokeOpacity={0.55}
         strokeWidth={2}
       />
+      {haloPosition
+        ? HALO_RADII.map(radius => (
+            <Circle
+              key={radius}
+              cx={haloPosition.x}
+              cy={haloPosition.y}
+              r={radius}
+              fill={colors.primary}
+              opacity={0.07}
+            />
+          ))
+        : null}
     </Svg>
   );
 };

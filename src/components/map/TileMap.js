@@ -1,22 +1,15 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import GestureSurface from './GestureSurface';
 import MapBackdrop from './MapBackdrop';
 import { PIN_SIZE } from './PinIcon';
-import {
-  getVisibleTiles,
-  isInViewport,
-  toPoint,
-  toViewportPosition,
-} from './projection';
+import { isInViewport, toPoint, toViewportPosition } from './projection';
+import TileLayer from './TileLayer';
 import TileMapPin from './TileMapPin';
 import { useViewport } from './useViewport';
 import ZoomButtons from './ZoomButtons';
 
 // Below this zoom, the labels of neighbouring stores overlap.
 const MIN_LABEL_ZOOM = 15.5;
-
-const getTileUrl = (template, tile) =>
-  template.replace(/\{([xyz])\}/g, (_match, name) => tile[name]);
 
 /** A MapView made of Images. Without `tileMetadata` it draws the pins on the backdrop. */
 const TileMap = ({
@@ -35,8 +28,6 @@ const TileMap = ({
     zoom,
     isInteractive,
   });
-  const hasTiles = tileMetadata && viewport.width > 0;
-  const tiles = hasTiles ? getVisibleTiles(viewport, tileMetadata) : [];
   const visiblePins = pins.filter(({ point }) =>
     isInViewport(point, viewport, PIN_SIZE),
   );
@@ -44,18 +35,21 @@ const TileMap = ({
   return (
     <View testID="tile-map" style={[styles.map, style]} onLayout={handleLayout}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <MapBackdrop viewport={viewport} />
-        {tiles.map(tile => {
-          const uri = getTileUrl(tileUrlTemplate, tile);
-          return (
-            <Image
-              key={uri}
-              source={{ uri }}
-              fadeDuration={0}
-              style={[styles.tile, tile.frame]}
-            />
-          );
-        })}
+        <MapBackdrop
+          viewport={viewport}
+          haloPosition={
+            pins.length === 1
+              ? toViewportPosition(pins[0].point, viewport)
+              : null
+          }
+        />
+        {tileMetadata ? (
+          <TileLayer
+            viewport={viewport}
+            urlTemplate={tileUrlTemplate}
+            metadata={tileMetadata}
+          />
+        ) : null}
       </View>
       {isInteractive ? (
         <GestureSurface
@@ -82,7 +76,6 @@ const TileMap = ({
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', userSelect: 'none' },
-  tile: { position: 'absolute' },
 });
 
 export default TileMap;

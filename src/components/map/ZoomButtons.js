@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import IconButton from '../IconButton';
 import { MAX_ZOOM, MIN_ZOOM } from './useViewport';
 
 const ZoomButtons = ({ zoom, onZoom }) => {
   const { t } = useTranslation('map');
+  const { colors } = useTheme();
 
   return (
-    <View style={styles.container}>
+    <View
+      style={[
+        styles.container,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
       <IconButton
         variant="surface"
         icon="plus"
@@ -33,7 +39,8 @@ const styles = StyleSheet.create({
     top: spacing.sm,
     right: spacing.sm,
     zIndex: 2,
-    gap: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.iconButton,
   },
 });
 

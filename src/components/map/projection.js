@@ -63,32 +63,45 @@ export const isInBounds = ({ lat, lng }, { west, south, east, north }) =>
 export const getLongitudeSpan = (width, zoom) =>
   (360 * width) / getWorldSize(zoom);
 
+/** The part of `viewport` that lies within `bounds`, in layout points. */
+export const getCoveredFrame = (viewport, { west, south, east, north }) => {
+  const origin = getViewportOrigin(viewport);
+  const start = toWorldPixel({ lat: north, lng: west }, viewport.zoom);
+  const end = toWorldPixel({ lat: south, lng: east }, viewport.zoom);
+  const left = clamp(start.x - origin.x, 0, viewport.width);
+  const top = clamp(start.y - origin.y, 0, viewport.height);
+  return {
+    left,
+    top,
+    width: clamp(end.x - origin.x, 0, viewport.width) - left,
+    height: clamp(end.y - origin.y, 0, viewport.height) - top,
+  };
+};
+
 /** The tiles that exist under `viewport`, each with its frame in layout points. */
 export const getVisibleTiles = (viewport, { bounds, minZoom, maxZoom }) => {
-  const { zoom, width, height } = viewport;
-  if (zoom < minZoom - MAX_UNDERZOOM_LEVELS) {
+  const { zoom } = viewport;
+  const { left, top, width, height } = getCoveredFrame(viewport, bounds);
+  if (width * height === 0 || zoom < minZoom - MAX_UNDERZOOM_LEVELS) {
     return [];
   }
   const z = clamp(Math.round(zoom), minZoom, maxZoom);
   const size = TILE_SIZE * 2 ** (zoom - z);
   const origin = getViewportOrigin(viewport);
-  const start = toWorldPixel({ lat: bounds.north, lng: bounds.west }, zoom);
-  const end = toWorldPixel({ lat: bounds.south, lng: bounds.east }, zoom);
-
-  const firstColumn = Math.floor(Math.max(origin.x, start.x) / size);
-  const firstRow = Math.floor(Math.max(origin.y, start.y) / size);
-  const columnLimit = Math.min(origin.x + width, end.x) / size;
-  const rowLimit = Math.min(origin.y + height, end.y) / size;
+  const firstColumn = Math.floor((origin.x + left) / size);
+  const firstRow = Math.floor((origin.y + top) / size);
+  const columnLimit = (origin.x + left + width) / size;
+  const rowLimit = (origin.y + top + height) / size;
 
   const tiles = [];
   for (let y = firstRow; y < rowLimit; y += 1) {
     for (let x = firstColumn; x < columnLimit; x += 1) {
-      // Whole points prevent seams between neighbouring tiles.
+      // An overlap of one point prevents seams between neighbouring tiles.
       const frame = {
-        left: Math.round(x * size - origin.x),
-        top: Math.round(y * size - origin.y),
-        width: Math.ceil(size),
-        height: Math.ceil(size),
+        left: x * size - origin.x,
+        top: y * size - origin.y,
+        width: size + 1,
+        height: size + 1,
       };
       tiles.push({ x, y, z, frame });
     }

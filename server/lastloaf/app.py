@@ -20,6 +20,12 @@ from lastloaf.listings import browse_routes, photo_routes
 from lastloaf.listings import routes as listing_routes
 from lastloaf.notifications import routes as notification_routes
 from lastloaf.notifications.sockets import init_sockets
+from lastloaf.orders import buyer_routes, refund_routes
+from lastloaf.orders import store_routes as store_order_routes
+from lastloaf.orders.receivers import connect_order_receivers
+from lastloaf.ratings import routes as rating_routes
+from lastloaf.reports import commands as report_commands
+from lastloaf.reports import routes as report_routes
 from lastloaf.stores import routes as store_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -34,6 +40,12 @@ BLUEPRINTS = [
     account_routes.blueprint,
     account_commands.blueprint,
     notification_routes.blueprint,
+    buyer_routes.blueprint,
+    store_order_routes.blueprint,
+    refund_routes.blueprint,
+    rating_routes.blueprint,
+    report_routes.blueprint,
+    report_commands.blueprint,
 ]
 
 
@@ -47,6 +59,7 @@ def create_app(config: Config, gateways: Gateways) -> Flask:
     init_socketio(app, config)
     init_sockets(app)
     init_celery(app, config).conf.beat_schedule = build_beat_schedule()
+    connect_order_receivers()
 
     api = Api(app)
     for blueprint in BLUEPRINTS:

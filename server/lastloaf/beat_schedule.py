@@ -8,12 +8,18 @@ from celery import Task
 from lastloaf.accounts.tasks import resend_email_links
 from lastloaf.listings import tasks as listing_tasks
 from lastloaf.notifications.tasks import resend_notifications
+from lastloaf.orders import tasks as order_tasks
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (listing_tasks.expire_listings, timedelta(minutes=1)),
     (listing_tasks.delete_expired_photos, timedelta(minutes=10)),
     (resend_email_links, timedelta(seconds=5)),
     (resend_notifications, timedelta(seconds=5)),
+    (order_tasks.cancel_timed_out_orders, timedelta(seconds=30)),
+    (order_tasks.send_confirmation_reminders, timedelta(minutes=1)),
+    (order_tasks.send_ready_reminders, timedelta(minutes=1)),
+    (order_tasks.mark_no_shows, timedelta(minutes=1)),
+    (order_tasks.refund_unfulfilled_orders, timedelta(minutes=1)),
 ]
 
 

@@ -47,7 +47,7 @@ def database_url() -> Iterator[URL]:
 
 
 @pytest.fixture(scope="session")
-def config(database_url: URL, tmp_path_factory: pytest.TempPathFactory) -> Config:
+def config(database_url: URL, sandbox_url: str, tmp_path_factory: pytest.TempPathFactory) -> Config:
     return Config(
         secret_key="secret-key-for-tests-0123456789abcdef",
         database_url=database_url,
@@ -55,7 +55,7 @@ def config(database_url: URL, tmp_path_factory: pytest.TempPathFactory) -> Confi
         public_url="http://localhost",
         photo_directory=tmp_path_factory.mktemp("photos"),
         platform_fee_percent=Decimal(10),
-        payment_api_url="https://processor.example.com",
+        payment_api_url=sandbox_url,
         payment_secret_key=keys.SECRET_KEY,
         payment_publishable_key=keys.PUBLISHABLE_KEY,
         payment_webhook_secret=keys.WEBHOOK_SECRET,

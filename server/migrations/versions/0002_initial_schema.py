@@ -43,6 +43,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_table(
+        "payment_intent_cancellations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_intent_id", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_intent_cancellations")),
+    )
+    op.create_index(
+        op.f("ix_payment_intent_cancellations_next_attempt_at"),
+        "payment_intent_cancellations",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "postcodes",
         sa.Column("search_key", sa.Text(collation="C"), nullable=False),
         sa.Column("country_code", sa.Text(), nullable=False),
@@ -359,9 +374,330 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("listings.status <> 'expired'"),
     )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pendingPayment",
+                "paid",
+                "confirmed",
+                "ready",
+                "completed",
+                "cancelled",
+                "rejected",
+                "noShow",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("payment_intent_id", sa.Text(), nullable=True),
+        sa.Column("charged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("store_name", sa.Text(), nullable=False),
+        sa.Column("store_address", sa.Text(), nullable=False),
+        sa.Column("store_lat", sa.Double(), nullable=False),
+        sa.Column("store_lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("pickup_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_code", sa.Text(), nullable=True),
+        sa.Column(
+            "cancel_reason",
+            sa.Enum(
+                "paymentFailed",
+                "paymentTimeout",
+                "soldOut",
+                "buyer",
+                "accountDeleted",
+                name="cancelreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("confirmation_reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "total_cents > 0 AND fee_cents BETWEEN 0 AND total_cents",
+            name=op.f("ck_orders_amounts"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_orders_buyer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_orders_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "buyer_id", "idempotency_key", name=op.f("uq_orders_buyer_id_idempotency_key")
+        ),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+        sa.UniqueConstraint("payment_intent_id", name=op.f("uq_orders_payment_intent_id")),
+    )
+    op.create_index(
+        op.f("ix_orders_buyer_id_created_at_id"),
+        "orders",
+        ["buyer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_orders_confirmation_reminder",
+        "orders",
+        ["pickup_start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'paid' AND confirmation_reminder_sent_at IS NULL"),
+    )
+    op.create_index(
+        "ix_orders_open_buyer",
+        "orders",
+        ["buyer_id", "pickup_start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.create_index(
+        "ix_orders_open_code",
+        "orders",
+        ["store_id", "pickup_code"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.create_index(
+        "ix_orders_open_pickup_end",
+        "orders",
+        ["status", "pickup_end"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.create_index(
+        "ix_orders_open_store",
+        "orders",
+        ["store_id", "status", "pickup_start", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.create_index(
+        "ix_orders_payment_timeout",
+        "orders",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pendingPayment'"),
+    )
+    op.create_index(
+        "ix_orders_ready_reminder",
+        "orders",
+        ["pickup_start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'confirmed' AND ready_reminder_sent_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_paid_at_id"), "orders", ["store_id", "paid_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_pickup_code"), "orders", ["store_id", "pickup_code"], unique=False
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pendingPayment",
+                "paid",
+                "confirmed",
+                "ready",
+                "completed",
+                "cancelled",
+                "rejected",
+                "noShow",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
+    op.create_table(
+        "order_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("refunded_quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("original_unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("allergens", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("may_contain_allergens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("added_allergens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("diet_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column(
+            "expiry_type",
+            sa.Enum("useBy", "bestBefore", name="expirytype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "quantity > 0 AND refunded_quantity BETWEEN 0 AND quantity",
+            name=op.f("ck_order_items_quantities"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_order_items_listing_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_order_items_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_items")),
+        sa.UniqueConstraint(
+            "order_id", "listing_id", name=op.f("uq_order_items_order_id_listing_id")
+        ),
+    )
+    op.create_index(op.f("ix_order_items_listing_id"), "order_items", ["listing_id"], unique=False)
+    op.create_index(op.f("ix_order_items_photo_id"), "order_items", ["photo_id"], unique=False)
+    op.create_table(
+        "ratings",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_ratings_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_intent_id", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="refundstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "actor",
+            sa.Enum(
+                "buyer",
+                "operator",
+                "support",
+                "system",
+                name="refundactor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("processor_refund_id", sa.Text(), nullable=True),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_refunds_amount_cents")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_refunds_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(
+        op.f("ix_refunds_next_attempt_at"),
+        "refunds",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_refunds_order_id"), "refunds", ["order_id"], unique=False)
+    op.create_index(
+        "ix_refunds_unescalated",
+        "refunds",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'failed' AND escalated_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_refunds_unescalated",
+        table_name="refunds",
+        postgresql_where=sa.text("status = 'failed' AND escalated_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_refunds_order_id"), table_name="refunds")
+    op.drop_index(
+        op.f("ix_refunds_next_attempt_at"),
+        table_name="refunds",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("refunds")
+    op.drop_table("ratings")
+    op.drop_index(op.f("ix_order_items_photo_id"), table_name="order_items")
+    op.drop_index(op.f("ix_order_items_listing_id"), table_name="order_items")
+    op.drop_table("order_items")
+    op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_table("order_events")
+    op.drop_index(op.f("ix_orders_store_id_pickup_code"), table_name="orders")
+    op.drop_index(op.f("ix_orders_store_id_paid_at_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_ready_reminder",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'confirmed' AND ready_reminder_sent_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_orders_payment_timeout",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'pendingPayment'"),
+    )
+    op.drop_index(
+        "ix_orders_open_store",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.drop_index(
+        "ix_orders_open_pickup_end",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.drop_index(
+        "ix_orders_open_code",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.drop_index(
+        "ix_orders_open_buyer",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
+    )
+    op.drop_index(
+        "ix_orders_confirmation_reminder",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'paid' AND confirmation_reminder_sent_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_orders_buyer_id_created_at_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(
         "ix_listings_unexpired",
         table_name="listings",
@@ -418,6 +754,11 @@ def downgrade() -> None:
     op.drop_table("towns")
     op.drop_table("town_names")
     op.drop_table("postcodes")
+    op.drop_index(
+        op.f("ix_payment_intent_cancellations_next_attempt_at"),
+        table_name="payment_intent_cancellations",
+    )
+    op.drop_table("payment_intent_cancellations")
     op.drop_index(
         op.f("ix_email_links_next_attempt_at"),
         table_name="email_links",

@@ -15,8 +15,10 @@ const SegmentedTabs = ({
   variant = 'header',
   style,
 }) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { track, content } = VARIANT_COLORS[variant];
+  const selectedFill = isDark ? colors.primary : colors.surface;
+  const selectedContent = isDark ? 'onPrimary' : 'primary';
 
   return (
     <ScrollView
@@ -37,12 +39,12 @@ const SegmentedTabs = ({
             onPress={() => onChange(option.value)}
             style={[
               styles.tab,
-              isSelected && { backgroundColor: colors.surface },
+              isSelected && { backgroundColor: selectedFill },
             ]}
           >
             <AppText
               variant="bodyStrong"
-              color={isSelected ? 'primary' : content}
+              color={isSelected ? selectedContent : content}
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={styles.label}
             >

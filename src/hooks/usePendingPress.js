@@ -9,7 +9,7 @@ export const usePendingPress = onPress => {
   // State alone would admit a second press that precedes the next render.
   const isPendingRef = useRef(false);
 
-  const handlePress = async () => {
+  const handlePress = () => {
     if (isPendingRef.current) {
       return;
     }
@@ -19,12 +19,10 @@ export const usePendingPress = onPress => {
     }
     isPendingRef.current = true;
     setIsPending(true);
-    try {
-      await result;
-    } finally {
+    Promise.resolve(result).finally(() => {
       isPendingRef.current = false;
       setIsPending(false);
-    }
+    });
   };
 
   return { isPending, handlePress };

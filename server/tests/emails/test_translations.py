@@ -1,0 +1,24 @@
+from string import Formatter
+
+import pytest
+
+from lastloaf.accounts.allergens import Allergen
+from lastloaf.emails.translations import Language, load_catalog
+
+TRANSLATED_LANGUAGES = [language for language in Language if language is not Language.EN]
+
+
+def get_placeholders_by_key(language):
+    return {
+        key: {name for _, name, _, _ in Formatter().parse(text) if name}
+        for key, text in load_catalog(language).items()
+    }
+
+
+@pytest.mark.parametrize("language", TRANSLATED_LANGUAGES)
+def test_catalog_has_the_english_keys_and_placeholders(language):
+    assert get_placeholders_by_key(language) == get_placeholders_by_key(Language.EN)
+
+
+def test_every_allergen_has_a_name():
+    assert {f"allergens.{allergen}" for allergen in Allergen} <= load_catalog(Language.EN).keys()

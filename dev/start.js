@@ -1,4 +1,5 @@
 const { once } = require('node:events');
+const { PassThrough } = require('node:stream');
 const { parseArgs } = require('node:util');
 const { servePreview, watchPreview } = require('./preview/bundler');
 const { getLanAddress } = require('./stack/lanAddress');
@@ -41,10 +42,16 @@ const parseOptions = () => {
 
 const runProcesses = async (settings, { hasMetro, hasDemo }) => {
   const { sandbox, metro, ...processes } = defineProcesses(settings);
-  const group = new ProcessGroup(process.stdout);
+  const output = new PassThrough();
+  output.pipe(process.stdout);
+  const group = new ProcessGroup(output);
   let isInterrupted = false;
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signalName, () => (isInterrupted = true));
+    process.on(signalName, () => {
+      isInterrupted = true;
+      // Each Python process would report the interruption as an error.
+      output.unpipe().resume();
+    });
   }
 
   try {

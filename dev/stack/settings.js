@@ -4,7 +4,7 @@ const { parseEnv } = require('node:util');
 const { ROOT_DIRECTORY, SERVER_DIRECTORY } = require('./paths');
 const { SetupError } = require('./SetupError');
 
-const DATABASE_URL_PATTERN = /^(postgres[^/]*\/\/[^/]*\/)([^/?]+)(.*)$/;
+const DATABASE_URL_PATTERN = /^(postgres[^/]*\/\/[^/]*\/)(\w[\w.-]*)(\?.*)?$/;
 
 /** Returns the defaults, overridden by server/.env, overridden by the process's environment. */
 const readEnvironment = () => {

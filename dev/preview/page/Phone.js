@@ -43,10 +43,10 @@ const Phone = ({ deviceName, title }) => {
           <button
             key={role}
             className={`account ${role}`}
-            title={`Sign in as ${displayName} (${role})`}
+            title={`Sign in as ${displayName}`}
             onClick={() => signIn(role)}
           >
-            {displayName.split(' ')[0]}
+            {role}
           </button>
         ))}
         <button

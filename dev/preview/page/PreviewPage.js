@@ -17,9 +17,11 @@ const PreviewPage = () => (
         </div>
       </header>
       <ol className="steps">
-        <li>Sign in as Maya on one phone and as Rosa on the other.</li>
-        <li>As Maya, buy something from Fog &amp; Flour.</li>
-        <li>As Rosa, confirm it, mark it ready and enter Maya’s code.</li>
+        <li>Press Buyer above one phone and Operator above the other.</li>
+        <li>Buy an offer from Fog &amp; Flour.</li>
+        <li>
+          As the operator, confirm it, mark it ready and enter the buyer’s code.
+        </li>
       </ol>
       <DemoAccounts />
       <TestCards />

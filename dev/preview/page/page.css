@@ -55,16 +55,19 @@
 
 .preview {
   display: flex;
-  gap: 40px;
-  align-items: center;
+  gap: 32px;
+  align-items: start;
   justify-content: center;
   padding: 16px 24px;
 }
 
 .panel {
+  position: sticky;
+  top: 16px;
   display: grid;
   flex: 0 0 280px;
   gap: 18px;
+  margin-top: 43px;
   padding: 22px 24px;
   border-radius: 28px;
   background: var(--surface);

@@ -17,7 +17,7 @@
 }
 
 .phone-controls button {
-  padding: 6px 14px;
+  padding: 6px 11px;
   border: 1px solid var(--outline);
   border-radius: 16px;
   background: var(--surface);
@@ -29,6 +29,7 @@
 
 .phone-controls .account {
   border-color: transparent;
+  text-transform: capitalize;
   color: #ffffff;
 }
 
@@ -70,26 +71,24 @@
   border: 0;
 }
 
-/* Inverting what lies beneath keeps both legible on any screen. */
+/* Black over a light screen and white over a dark one. */
 .status-bar,
 .home-indicator {
   position: absolute;
-  mix-blend-mode: difference;
+  backdrop-filter: grayscale(1) invert(1) contrast(50);
   pointer-events: none;
 }
 
 .status-bar {
-  inset: 15px 28px auto 32px;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  color: #ffffff;
-  font: 15px NunitoSans-Bold;
+  inset: 16px 28px auto 32px;
+  height: 16px;
+  mask-position: center;
+  mask-repeat: no-repeat;
+  mask-size: contain;
 }
 
 .home-indicator {
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: #ffffff;
 }

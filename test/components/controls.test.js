@@ -15,9 +15,9 @@ const OPTIONS = [
   { value: 'soy', label: 'Soy' },
 ];
 
-test('Button ignores a second press that precedes the next render', () => {
+test('Button ignores a second press that precedes the next render', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
-  renderComponent(<Button title="Pay" onPress={onPress} />);
+  await renderComponent(<Button title="Pay" onPress={onPress} />);
   const button = screen.getByRole('button', { name: 'Pay' });
 
   act(() => {
@@ -29,7 +29,9 @@ test('Button ignores a second press that precedes the next render', () => {
 });
 
 test('Button is busy only until the promise of onPress settles', async () => {
-  renderComponent(<Button title="Pay" onPress={() => Promise.resolve()} />);
+  await renderComponent(
+    <Button title="Pay" onPress={() => Promise.resolve()} />,
+  );
 
   fireEvent.press(screen.getByRole('button'));
 
@@ -40,14 +42,14 @@ test('Button is busy only until the promise of onPress settles', async () => {
 test.each([
   [1, 'Decrease quantity'],
   [3, 'Increase quantity'],
-])('Stepper at limit %i disables "%s"', (value, name) => {
-  renderComponent(<Stepper value={value} max={3} />);
+])('Stepper at limit %i disables "%s"', async (value, name) => {
+  await renderComponent(<Stepper value={value} max={3} />);
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
-test('ChipRow marks the selected option as checked', () => {
-  renderComponent(<ChipRow options={OPTIONS} value="soy" />);
+test('ChipRow marks the selected option as checked', async () => {
+  await renderComponent(<ChipRow options={OPTIONS} value="soy" />);
 
   expect(screen.getByRole('radio', { name: 'Soy' })).toBeChecked();
 });
@@ -55,9 +57,9 @@ test('ChipRow marks the selected option as checked', () => {
 test.each([
   ['Milk', []],
   ['Soy', ['milk', 'soy']],
-])('MultiSelectChips toggles %s', (name, expected) => {
+])('MultiSelectChips toggles %s', async (name, expected) => {
   const onChange = jest.fn();
-  renderComponent(
+  await renderComponent(
     <MultiSelectChips
       options={OPTIONS}
       values={['milk']}
@@ -70,8 +72,8 @@ test.each([
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
-test('Notice announces its message', () => {
-  renderComponent(<Notice message="Card declined" />);
+test('Notice announces its message', async () => {
+  await renderComponent(<Notice message="Card declined" />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Card declined',
@@ -83,8 +85,8 @@ test.each([
   [true, 0],
 ])(
   'Screen with isOnline %s shows %i offline banners',
-  (isOnline, expectedCount) => {
-    renderComponent(
+  async (isOnline, expectedCount) => {
+    await renderComponent(
       <Screen title="Order" offlineMessage="Your code still works." />,
       { isOnline },
     );
@@ -94,3 +96,11 @@ test.each([
     );
   },
 );
+
+test('Screen has a back button on a pushed route', async () => {
+  const { navigationRef } = await renderComponent(<Screen title="Cart" />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Tabs');
+});

@@ -10,8 +10,11 @@ import {
 import { applyFieldErrors, createValidator } from '../../src/utils/forms';
 import { renderComponent } from './renderComponent';
 
-const submitTitle = (title, { schema = z.string(), onSubmit = jest.fn() }) => {
-  renderComponent(
+const submitTitle = async (
+  title,
+  { schema = z.string(), onSubmit = jest.fn() },
+) => {
+  await renderComponent(
     <Formik
       initialValues={{ title }}
       validate={createValidator(z.object({ title: schema }))}
@@ -37,7 +40,7 @@ test.each([
 ])(
   'submitting "%s" shows the field error "%s"',
   async (title, expected, schema) => {
-    submitTitle(title, { schema });
+    await submitTitle(title, { schema });
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expected);
   },
@@ -46,7 +49,7 @@ test.each([
 test('an API field error appears beside the mapped form field', async () => {
   const error = { code: 'validationFailed', fields: { name: 'tooLong' } };
 
-  submitTitle('Bagels', {
+  await submitTitle('Bagels', {
     onSubmit: async (values, helpers) =>
       applyFieldErrors(error, helpers, { name: 'title' }),
   });
@@ -56,8 +59,8 @@ test('an API field error appears beside the mapped form field', async () => {
   );
 });
 
-test('the password toggle reveals the text', () => {
-  renderComponent(<TextField label="Password" isPassword />);
+test('the password toggle reveals the text', async () => {
+  await renderComponent(<TextField label="Password" isPassword />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
 
@@ -70,23 +73,26 @@ test('the password toggle reveals the text', () => {
 test.each([
   ['date', '2027-01-11'],
   ['time', '03:30'],
-])('DateTimeField reports the picked %s in store time', (mode, expected) => {
-  const onChange = jest.fn();
-  renderComponent(
-    <DateTimeField
-      label="Pickup"
-      mode={mode}
-      timeZone="Asia/Tokyo"
-      onChange={onChange}
-    />,
-  );
+])(
+  'DateTimeField reports the picked %s in store time',
+  async (mode, expected) => {
+    const onChange = jest.fn();
+    await renderComponent(
+      <DateTimeField
+        label="Pickup"
+        mode={mode}
+        timeZone="Asia/Tokyo"
+        onChange={onChange}
+      />,
+    );
 
-  fireEvent.press(screen.getByRole('button', { name: /Pickup/ }));
-  fireEvent(
-    screen.getByTestId('date-time-picker'),
-    'confirm',
-    new Date('2027-01-10T18:30:00Z'),
-  );
+    fireEvent.press(screen.getByRole('button', { name: /Pickup/ }));
+    fireEvent(
+      screen.getByTestId('date-time-picker'),
+      'confirm',
+      new Date('2027-01-10T18:30:00Z'),
+    );
 
-  expect(onChange).toHaveBeenCalledWith(expected);
-});
+    expect(onChange).toHaveBeenCalledWith(expected);
+  },
+);

@@ -13,7 +13,7 @@ const Trigger = ({ onPress }) => {
 };
 
 const runTrigger = async onPress => {
-  renderComponent(<Trigger onPress={onPress} />);
+  await renderComponent(<Trigger onPress={onPress} />);
   await pressButton('Open');
 };
 
@@ -59,9 +59,9 @@ test.each([
   [false, 0],
 ])(
   'with isDismissible %s, Android back calls onClose %i times',
-  (isDismissible, expectedCount) => {
+  async (isDismissible, expectedCount) => {
     const onClose = jest.fn();
-    renderComponent(
+    await renderComponent(
       <BottomSheet
         isVisible
         title="Filters"

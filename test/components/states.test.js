@@ -20,8 +20,8 @@ describe('QueryState', () => {
       options,
     );
 
-  test("shows a skeleton instead of the previous argument's data", () => {
-    renderQuery({ data: 'Previous order' });
+  test("shows a skeleton instead of the previous argument's data", async () => {
+    await renderQuery({ data: 'Previous order' });
 
     expect(
       screen.getByRole('progressbar', { name: 'Loading' }),
@@ -31,23 +31,23 @@ describe('QueryState', () => {
   test.each([
     ['rateLimited', /Too many tries/],
     ['undocumentedCode', /Something went wrong/],
-  ])('explains the error %s', (code, expected) => {
-    renderQuery(buildFailedQuery(code));
+  ])('explains the error %s', async (code, expected) => {
+    await renderQuery(buildFailedQuery(code));
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  test('refetches on Retry', () => {
+  test('refetches on Retry', async () => {
     const query = buildFailedQuery('timeout');
-    renderQuery(query);
+    await renderQuery(query);
 
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(query.refetch).toHaveBeenCalled();
   });
 
-  test('keeps cached data while offline', () => {
-    renderQuery(
+  test('keeps cached data while offline', async () => {
+    await renderQuery(
       buildFailedQuery('networkError', { currentData: 'Cached order' }),
       { isOnline: false },
     );
@@ -55,8 +55,8 @@ describe('QueryState', () => {
     expect(screen.getByText('Cached order')).toBeOnTheScreen();
   });
 
-  test('hides cached data after a 404', () => {
-    renderQuery({
+  test('hides cached data after a 404', async () => {
+    await renderQuery({
       isError: true,
       error: { status: 404, code: 'notFound' },
       currentData: 'Cached order',
@@ -67,8 +67,8 @@ describe('QueryState', () => {
 });
 
 describe('PagedList', () => {
-  const renderList = query => {
-    renderComponent(
+  const renderList = async query => {
+    await renderComponent(
       <PagedList
         testID="list"
         query={query}
@@ -79,14 +79,14 @@ describe('PagedList', () => {
     return screen.getByTestId('list');
   };
 
-  test('shows the empty state for an empty first page', () => {
-    renderList({ currentData: buildPages([]) });
+  test('shows the empty state for an empty first page', async () => {
+    await renderList({ currentData: buildPages([]) });
 
     expect(screen.getByText('No offers')).toBeOnTheScreen();
   });
 
-  test('shows an item that is in two pages once', () => {
-    renderList({ currentData: buildPages(['bagel'], ['bagel']) });
+  test('shows an item that is in two pages once', async () => {
+    await renderList({ currentData: buildPages(['bagel'], ['bagel']) });
 
     expect(screen.getAllByText('bagel')).toHaveLength(1);
   });
@@ -96,9 +96,9 @@ describe('PagedList', () => {
     [true, 0],
   ])(
     'with isFetching %s, the end of the list requests %i pages',
-    (isFetching, expectedCount) => {
+    async (isFetching, expectedCount) => {
       const fetchNextPage = jest.fn();
-      const list = renderList({
+      const list = await renderList({
         currentData: buildPages(['bagel']),
         hasNextPage: true,
         isFetching,
@@ -111,9 +111,9 @@ describe('PagedList', () => {
     },
   );
 
-  test('retries a failed next page', () => {
+  test('retries a failed next page', async () => {
     const fetchNextPage = jest.fn();
-    renderList(
+    await renderList(
       buildFailedQuery('timeout', {
         currentData: buildPages(['bagel']),
         isFetchNextPageError: true,
@@ -128,7 +128,10 @@ describe('PagedList', () => {
 
   test('refetches on pull-to-refresh', async () => {
     const refetch = jest.fn();
-    const list = renderList({ currentData: buildPages(['bagel']), refetch });
+    const list = await renderList({
+      currentData: buildPages(['bagel']),
+      refetch,
+    });
 
     await act(async () => list.props.refreshControl.props.onRefresh());
 
@@ -136,12 +139,12 @@ describe('PagedList', () => {
   });
 });
 
-test('ErrorBoundary renders its children again on Retry', () => {
+test('ErrorBoundary renders its children again on Retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const Child = jest.fn(() => {
     throw new Error('render failed');
   });
-  renderComponent(
+  await renderComponent(
     <ErrorBoundary>
       <Child />
     </ErrorBoundary>,

@@ -1,43 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
-import MenuScreen from '../screens/account/MenuScreen';
 import FollowingScreen from '../screens/buyer/FollowingScreen';
 import HomeScreen from '../screens/buyer/HomeScreen';
 import OrdersScreen from '../screens/buyer/OrdersScreen';
-import {
-  SCREEN_OPTIONS,
-  Tab,
-  createTabOptions,
-  renderTabBar,
-} from './navigators';
+import ModeTabs from './ModeTabs';
 
-const BuyerTabs = () => {
-  const { t } = useTranslation('navigation');
+const TABS = [
+  { name: 'Home', component: HomeScreen, icon: 'compass' },
+  { name: 'Following', component: FollowingScreen, icon: 'heart' },
+  { name: 'Orders', component: OrdersScreen, icon: 'receipt-text' },
+];
 
-  return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={createTabOptions(t('tabs.nearby'), 'compass')}
-      />
-      <Tab.Screen
-        name="Following"
-        component={FollowingScreen}
-        options={createTabOptions(t('tabs.following'), 'heart')}
-      />
-      <Tab.Screen
-        name="Orders"
-        component={OrdersScreen}
-        options={createTabOptions(t('tabs.orders'), 'receipt-text')}
-      />
-      <Tab.Screen
-        name="Menu"
-        component={MenuScreen}
-        options={createTabOptions(t('tabs.menu'), 'account-circle')}
-      />
-    </Tab.Navigator>
-  );
-};
+const BuyerTabs = () => <ModeTabs tabs={TABS} />;
 
 export default BuyerTabs;

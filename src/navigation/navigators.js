@@ -1,21 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { TabBar } from '../components';
-
 export const Stack = createNativeStackNavigator();
-export const Tab = createBottomTabNavigator();
 
 export const SCREEN_OPTIONS = { headerShown: false };
-
-export const renderTabBar = props => <TabBar {...props} />;
-
-export const createTabOptions = (title, iconName, badgeCount) => ({
-  title,
-  tabBarIconName: iconName,
-  tabBarInactiveIconName: `${iconName}-outline`,
-  tabBarBadge: badgeCount,
-});
 
 // A link to another order, listing or thread must not reuse a screen's state.
 const getScreenId = ({ params }) =>

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { locationPromptDismissed } from '../../src/redux/locationSlice';
+import { signOut } from '../../src/redux/signOut';
 import { buildId, buildSession, buildUser } from '../fakes/fixtures';
 import { callEndpoint, fakeApi, renderApp } from '../helpers';
 
@@ -30,6 +31,14 @@ test('dismissing the location prompt leads to Home', async () => {
   await act(async () => store.dispatch(locationPromptDismissed()));
 
   expect(navigationRef.getCurrentRoute().name).toBe('Home');
+});
+
+test('signing out of operator mode leads to SignIn', async () => {
+  const { navigationRef, store } = await renderApp({ mode: 'operator' });
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
 });
 
 test('the Orders tab counts new orders', async () => {

@@ -14,6 +14,7 @@ from lastloaf.beat_schedule import build_beat_schedule
 from lastloaf.config import SERVER_DIRECTORY, Config
 from lastloaf.database import db
 from lastloaf.extensions import init_limiter, init_socketio
+from lastloaf.follows import routes as follow_routes
 from lastloaf.gateways import Gateways
 from lastloaf.geo import routes as geo_routes
 from lastloaf.listings import browse_routes, photo_routes
@@ -23,10 +24,13 @@ from lastloaf.notifications.sockets import init_sockets
 from lastloaf.orders import buyer_routes, refund_routes
 from lastloaf.orders import store_routes as store_order_routes
 from lastloaf.orders.receivers import connect_order_receivers
+from lastloaf.payments import routes as payment_routes
 from lastloaf.ratings import routes as rating_routes
 from lastloaf.reports import commands as report_commands
 from lastloaf.reports import routes as report_routes
+from lastloaf.schedules import routes as schedule_routes
 from lastloaf.stores import routes as store_routes
+from lastloaf.webhooks import routes as webhook_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
@@ -46,6 +50,10 @@ BLUEPRINTS = [
     rating_routes.blueprint,
     report_routes.blueprint,
     report_commands.blueprint,
+    payment_routes.blueprint,
+    webhook_routes.blueprint,
+    follow_routes.blueprint,
+    schedule_routes.blueprint,
 ]
 
 

@@ -6,9 +6,12 @@ from typing import Any
 from celery import Task
 
 from lastloaf.accounts.tasks import resend_email_links
+from lastloaf.follows.tasks import resend_offer_alerts
 from lastloaf.listings import tasks as listing_tasks
 from lastloaf.notifications.tasks import resend_notifications
 from lastloaf.orders import tasks as order_tasks
+from lastloaf.payments import tasks as payment_tasks
+from lastloaf.schedules.tasks import publish_due_schedules
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (listing_tasks.expire_listings, timedelta(minutes=1)),
@@ -20,6 +23,10 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (order_tasks.send_ready_reminders, timedelta(minutes=1)),
     (order_tasks.mark_no_shows, timedelta(minutes=1)),
     (order_tasks.refund_unfulfilled_orders, timedelta(minutes=1)),
+    (payment_tasks.resend_refunds, timedelta(seconds=10)),
+    (payment_tasks.resend_intent_cancellations, timedelta(seconds=10)),
+    (resend_offer_alerts, timedelta(seconds=30)),
+    (publish_due_schedules, timedelta(seconds=30)),
 ]
 
 

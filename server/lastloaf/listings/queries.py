@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, select
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, select
 from sqlalchemy.orm import joinedload
 
 from lastloaf.accounts.models import User
@@ -42,7 +42,7 @@ def is_on_sale(listing: Listing) -> bool:
 
 
 def build_allergen_condition(
-    excluded_allergens: Sequence[str] | BindParameter[Sequence[str]],
+    excluded_allergens: Sequence[str] | SQLColumnExpression[Sequence[str]],
 ) -> ColumnElement[bool]:
     """Match listings declared free of `excluded_allergens`; undeclared ones never match."""
     return and_(

@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from lastloaf.database import db, get_current_time
+from lastloaf.listings.models import Listing
+from lastloaf.listings.relisting import copy_listing
+from lastloaf.schedules.models import Schedule
+from lastloaf.schedules.occurrences import (
+    ONE_DAY,
+    build_occurrence_window,
+    get_store_date,
+    is_publishable,
+    set_next_occurrence,
+)
+from lastloaf.schedules.queries import lock_schedule
+from lastloaf.stores.windows import MIN_PICKUP_LEAD_TIME, PickupWindow
+
+
+def process_schedule(schedule_id: UUID) -> None:
+    """Publish or skip each due occurrence. One transaction also advances `due_at`."""
+    schedule = lock_schedule(schedule_id)
+    while schedule and schedule.due_at <= get_current_time():
+        publish_occurrence(schedule)
+        # After an outage, only yesterday's overnight window and today's can still be open.
+        yesterday = get_store_date(schedule.store) - ONE_DAY
+        set_next_occurrence(schedule, max(schedule.due_date + ONE_DAY, yesterday))
+    db.session.commit()
+
+
+def publish_occurrence(schedule: Schedule) -> None:
+    window = build_occurrence_window(schedule, schedule.due_date)
+    is_too_late = window.end - get_current_time() < MIN_PICKUP_LEAD_TIME
+    if (
+        is_too_late
+        or is_published_during(schedule.listing, window)
+        or not is_publishable(schedule, schedule.due_date)
+    ):
+        return
+    listing = copy_listing(schedule.listing, window, schedule.quantity)
+    if schedule.last_copy_id:
+        add_allergens(listing, db.session.get_one(Listing, schedule.last_copy_id))
+    schedule.last_copy_id = listing.id
+    schedule.last_published_date = schedule.due_date
+
+
+def is_published_during(listing: Listing, window: PickupWindow) -> bool:
+    return (
+        listing.published_at is not None
+        and listing.pickup_start < window.end
+        and window.start < listing.pickup_end
+    )
+
+
+def add_allergens(listing: Listing, previous_copy: Listing) -> None:
+    """Keep an allergen that the operator declared on the previous copy rather than the source."""
+    if previous_copy.allergens is not None:
+        listing.allergens = sorted({*(listing.allergens or []), *previous_copy.allergens})
+    possible_allergens = {*listing.may_contain_allergens, *previous_copy.may_contain_allergens}
+    listing.may_contain_allergens = sorted(possible_allergens.difference(listing.allergens or []))

@@ -258,6 +258,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("payout_account_id", name=op.f("uq_stores_payout_account_id")),
     )
     op.create_table(
+        "follows",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_follows_store_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "user_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_user_id_created_at_store_id"),
+        "follows",
+        ["user_id", "created_at", "store_id"],
+        unique=False,
+    )
+    op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -510,6 +530,33 @@ def upgrade() -> None:
         op.f("ix_orders_store_id_pickup_code"), "orders", ["store_id", "pickup_code"], unique=False
     )
     op.create_table(
+        "offer_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "newOffer",
+                "restock",
+                "priceDrop",
+                name="announcementreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_offer_alerts_listing_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer_alerts")),
+    )
+    op.create_index(
+        op.f("ix_offer_alerts_next_attempt_at"), "offer_alerts", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "order_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -638,9 +685,48 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'failed' AND escalated_at IS NULL"),
     )
+    op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("publish_time", sa.Time(), nullable=False),
+        sa.Column("pickup_start_time", sa.Time(), nullable=False),
+        sa.Column("pickup_end_time", sa.Time(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("skipped_date", sa.Date(), nullable=True),
+        sa.Column("last_published_date", sa.Date(), nullable=True),
+        sa.Column("last_copy_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_schedules_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_schedules_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(op.f("ix_schedules_due_at"), "schedules", ["due_at"], unique=False)
+    op.create_index(op.f("ix_schedules_listing_id"), "schedules", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_schedules_store_id_created_at_id"),
+        "schedules",
+        ["store_id", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_schedules_store_id_created_at_id"), table_name="schedules")
+    op.drop_index(op.f("ix_schedules_listing_id"), table_name="schedules")
+    op.drop_index(op.f("ix_schedules_due_at"), table_name="schedules")
+    op.drop_table("schedules")
     op.drop_index(
         "ix_refunds_unescalated",
         table_name="refunds",
@@ -659,6 +745,8 @@ def downgrade() -> None:
     op.drop_table("order_items")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
+    op.drop_index(op.f("ix_offer_alerts_next_attempt_at"), table_name="offer_alerts")
+    op.drop_table("offer_alerts")
     op.drop_index(op.f("ix_orders_store_id_pickup_code"), table_name="orders")
     op.drop_index(op.f("ix_orders_store_id_paid_at_id"), table_name="orders")
     op.drop_index(
@@ -731,6 +819,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("listings.status IN ('active', 'paused', 'soldOut')"),
     )
     op.drop_table("listings")
+    op.drop_index(op.f("ix_follows_user_id_created_at_store_id"), table_name="follows")
+    op.drop_table("follows")
     op.drop_table("stores")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(

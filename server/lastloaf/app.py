@@ -25,11 +25,13 @@ from lastloaf.orders import buyer_routes, refund_routes
 from lastloaf.orders import store_routes as store_order_routes
 from lastloaf.orders.receivers import connect_order_receivers
 from lastloaf.payments import routes as payment_routes
+from lastloaf.privacy import routes as privacy_routes
 from lastloaf.ratings import routes as rating_routes
 from lastloaf.reports import commands as report_commands
 from lastloaf.reports import routes as report_routes
 from lastloaf.schedules import routes as schedule_routes
 from lastloaf.stores import routes as store_routes
+from lastloaf.support import routes as support_routes
 from lastloaf.webhooks import routes as webhook_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -54,6 +56,8 @@ BLUEPRINTS = [
     webhook_routes.blueprint,
     follow_routes.blueprint,
     schedule_routes.blueprint,
+    support_routes.blueprint,
+    privacy_routes.blueprint,
 ]
 
 

@@ -12,6 +12,7 @@ from lastloaf.notifications.tasks import resend_notifications
 from lastloaf.orders import tasks as order_tasks
 from lastloaf.payments import tasks as payment_tasks
 from lastloaf.schedules.tasks import publish_due_schedules
+from lastloaf.support.tasks import escalate_failed_refunds
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (listing_tasks.expire_listings, timedelta(minutes=1)),
@@ -27,6 +28,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (payment_tasks.resend_intent_cancellations, timedelta(seconds=10)),
     (resend_offer_alerts, timedelta(seconds=30)),
     (publish_due_schedules, timedelta(seconds=30)),
+    (escalate_failed_refunds, timedelta(seconds=30)),
 ]
 
 

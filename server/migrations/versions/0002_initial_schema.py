@@ -720,9 +720,90 @@ def upgrade() -> None:
         ["store_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "support_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="threadstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_support_threads_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_threads")),
+        sa.UniqueConstraint(
+            "order_id", "user_id", name=op.f("uq_support_threads_order_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_threads_status_updated_at_id"),
+        "support_threads",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_threads_user_id_updated_at_id"),
+        "support_threads",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "author_role",
+            sa.Enum("user", "agent", "system", name="authorrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_support_messages_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["support_threads.id"],
+            name=op.f("fk_support_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+    )
+    op.create_index(
+        op.f("ix_support_messages_author_id"), "support_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_support_messages_thread_id_sequence_number"),
+        "support_messages",
+        ["thread_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_support_messages_thread_id_sequence_number"), table_name="support_messages"
+    )
+    op.drop_index(op.f("ix_support_messages_author_id"), table_name="support_messages")
+    op.drop_table("support_messages")
+    op.drop_index(op.f("ix_support_threads_user_id_updated_at_id"), table_name="support_threads")
+    op.drop_index(op.f("ix_support_threads_status_updated_at_id"), table_name="support_threads")
+    op.drop_table("support_threads")
     op.drop_index(op.f("ix_schedules_store_id_created_at_id"), table_name="schedules")
     op.drop_index(op.f("ix_schedules_listing_id"), table_name="schedules")
     op.drop_index(op.f("ix_schedules_due_at"), table_name="schedules")

@@ -1,0 +1,95 @@
+"""Retries and timeouts, against a server that gives scripted responses."""
+
+import threading
+
+import pytest
+from flask import Flask, request
+
+from lastloaf.gateways.payment import PaymentProcessorUnavailableError, PaymentRequestRejectedError
+from lastloaf.gateways.payment_stripe_http import StripeHttpClient
+from tests.sandbox_fixtures import serve_app
+
+SUCCESS = ({"id": "pi_1"}, 200)
+
+
+class ScriptedProcessor:
+    def __init__(self):
+        self.responses = []
+        self.idempotency_keys = []
+        self.retry_delays = []
+        self.url = ""
+
+    def handle_request(self):
+        self.idempotency_keys.append(request.headers["Idempotency-Key"])
+        response = self.responses.pop(0)
+        return response() if callable(response) else response
+
+    def send_request(self, *responses):
+        self.responses = list(responses)
+        client = StripeHttpClient(self.url, "secret-key", self.retry_delays.append)
+        return client.post("/v1/objects", {}, "key")
+
+
+@pytest.fixture
+def processor():
+    processor = ScriptedProcessor()
+    app = Flask(__name__)
+    app.post("/v1/objects")(processor.handle_request)
+    with serve_app(app) as processor.url:
+        yield processor
+
+
+@pytest.mark.parametrize(
+    "response",
+    [
+        ({}, 409),
+        ({}, 429),
+        ({}, 500),
+        ("<html>Bad gateway</html>", 502),
+        ('{"id": "truncat', 200),
+        ({}, 400, {"Stripe-Should-Retry": "true"}),
+    ],
+)
+def test_transient_failure_is_retried_with_the_same_key(processor, response):
+    assert processor.send_request(response, SUCCESS) == {"id": "pi_1"}
+    assert processor.idempotency_keys == ["key", "key"]
+
+
+def test_processor_can_forbid_a_retry(processor):
+    with pytest.raises(PaymentProcessorUnavailableError):
+        processor.send_request(({}, 500, {"Stripe-Should-Retry": "false"}), SUCCESS)
+
+
+def test_retries_back_off_and_end(processor):
+    with pytest.raises(PaymentProcessorUnavailableError):
+        processor.send_request(({}, 503), ({}, 503), ({}, 503), SUCCESS)
+
+    first_delay, second_delay = processor.retry_delays
+    assert 0 < first_delay <= second_delay
+
+
+def test_unanswered_request_times_out(processor, monkeypatch):
+    monkeypatch.setattr("lastloaf.gateways.payment_stripe_http.READ_TIMEOUT_SECONDS", 0.05)
+    test_finished = threading.Event()
+
+    def wait_for_test_end():
+        test_finished.wait()
+        return SUCCESS
+
+    with pytest.raises(PaymentProcessorUnavailableError, match="ReadTimeout"):
+        processor.send_request(*[wait_for_test_end] * 3)
+    test_finished.set()
+
+
+def test_invalid_key_is_an_outage_rather_than_a_rejection(processor):
+    with pytest.raises(PaymentProcessorUnavailableError):
+        processor.send_request(({"error": {"type": "invalid_request_error"}}, 401))
+
+
+def test_error_message_omits_the_embedded_intent(processor):
+    error = {"type": "card_error", "payment_intent": {"client_secret": "pi_1_secret_2"}}
+
+    with pytest.raises(PaymentRequestRejectedError) as error_info:
+        processor.send_request(({"error": error}, 402))
+
+    assert "secret" not in str(error_info.value)

@@ -1,0 +1,51 @@
+from datetime import timedelta
+
+from lastloaf.database import db, get_current_time
+from lastloaf.gateways.payment import PaymentStatus
+from lastloaf.payments.cancellations import add_intent_cancellation
+from lastloaf.payments.models import IntentCancellation
+from lastloaf.payments.signals import payment_intent_succeeded
+from lastloaf.payments.tasks import resend_intent_cancellations
+from tests.sandbox.factories import create_intent
+
+
+def cancel_intent(intent):
+    add_intent_cancellation(intent.id)
+    db.session.commit()
+
+
+def test_intent_is_canceled_after_commit(payment_gateway):
+    intent = create_intent(payment_gateway)
+
+    cancel_intent(intent)
+
+    assert payment_gateway.get_payment_intent(intent.id).status is PaymentStatus.CANCELED
+
+
+def test_finished_cancellation_leaves_no_row(payment_gateway):
+    cancel_intent(create_intent(payment_gateway))
+
+    assert db.session.query(IntentCancellation).count() == 0
+
+
+def test_cancellation_is_resent_after_an_outage(payment_gateway, sandbox, time_machine):
+    intent = create_intent(payment_gateway)
+    sandbox.set_faults(error_before_rate=1)
+    cancel_intent(intent)
+    sandbox.set_faults()
+
+    time_machine.move_to(get_current_time() + timedelta(seconds=10))
+    resend_intent_cancellations()
+
+    assert payment_gateway.get_payment_intent(intent.id).status is PaymentStatus.CANCELED
+
+
+def test_payment_before_the_cancellation_is_signaled(payment_gateway, sandbox):
+    intent = create_intent(payment_gateway)
+    sandbox.pay(intent.client_secret)
+    intent_ids = []
+
+    with payment_intent_succeeded.connected_to(lambda intent_id: intent_ids.append(intent_id)):
+        cancel_intent(intent)
+
+    assert intent_ids == [intent.id]

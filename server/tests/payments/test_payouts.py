@@ -1,0 +1,110 @@
+from datetime import timedelta
+
+import pytest
+import requests
+
+from lastloaf.database import get_current_time
+from lastloaf.stores.models import StoreStatus
+from tests.accounts.factories import build_auth_headers, create_user
+from tests.stores.factories import create_store
+
+
+@pytest.fixture
+def store():
+    return create_store(status=StoreStatus.DRAFT, payout_account_id=None)
+
+
+def post_store_action(client, store, action):
+    return client.post(f"/stores/{store.id}/{action}", headers=build_auth_headers(store.owner))
+
+
+def start_onboarding(client, store):
+    return post_store_action(client, store, "payout-onboarding").json["url"]
+
+
+def get_synced_status(client, store):
+    return post_store_action(client, store, "sync-payouts").json["status"]
+
+
+def test_finished_onboarding_activates_the_store(client, sandbox, store):
+    sandbox.complete_onboarding(start_onboarding(client, store))
+
+    assert get_synced_status(client, store) == "active"
+
+
+def test_unfinished_onboarding_keeps_the_store_a_draft(client, store):
+    start_onboarding(client, store)
+
+    assert get_synced_status(client, store) == "draft"
+
+
+def test_store_without_a_payout_account_stays_a_draft(client, store):
+    assert get_synced_status(client, store) == "draft"
+
+
+def test_ready_account_does_not_lift_a_suspension(client):
+    assert get_synced_status(client, create_store(status=StoreStatus.SUSPENDED)) == "suspended"
+
+
+def test_foreign_store_can_finish_onboarding(client, sandbox):
+    store = create_store(status=StoreStatus.DRAFT, payout_account_id=None, country_code="DE")
+
+    sandbox.complete_onboarding(start_onboarding(client, store))
+
+    assert get_synced_status(client, store) == "active"
+
+
+def test_second_link_reuses_the_payout_account(client, store):
+    start_onboarding(client, store)
+    payout_account_id = store.payout_account_id
+
+    start_onboarding(client, store)
+
+    assert store.payout_account_id == payout_account_id
+
+
+def test_onboarding_returns_to_a_page_that_opens_the_app(client, sandbox, store):
+    return_url = sandbox.complete_onboarding(start_onboarding(client, store))
+
+    assert 'href="lastloaf://payout-return"' in client.get(return_url).text
+
+
+def test_expired_link_leads_to_the_refresh_page(client, sandbox, store, time_machine):
+    onboarding_url = start_onboarding(client, store)
+    time_machine.move_to(get_current_time() + timedelta(minutes=11))
+
+    refresh_url = sandbox.complete_onboarding(onboarding_url)
+
+    assert "expired" in client.get(refresh_url).text
+
+
+def test_onboarding_link_is_single_use(client, sandbox, store):
+    onboarding_url = start_onboarding(client, store)
+    sandbox.complete_onboarding(onboarding_url)
+
+    assert sandbox.complete_onboarding(onboarding_url).endswith("/payouts/refresh")
+
+
+def test_onboarding_page_escapes_the_store_name(client):
+    store = create_store(name="<b>Tom & Jo's</b>", status=StoreStatus.DRAFT, payout_account_id=None)
+
+    page = requests.get(start_onboarding(client, store), timeout=10).text
+
+    assert "&lt;b&gt;Tom &amp; Jo&#39;s&lt;/b&gt;" in page
+
+
+def test_processor_outage_is_a_503(client, sandbox, store):
+    sandbox.set_faults(error_before_rate=1)
+
+    response = post_store_action(client, store, "payout-onboarding")
+
+    assert (response.status_code, response.json["code"]) == (503, "paymentProcessorUnavailable")
+
+
+@pytest.mark.parametrize("action", ["payout-onboarding", "sync-payouts"])
+def test_another_user_cannot_manage_payouts(client, store, action):
+    response = client.post(
+        f"/stores/{store.id}/{action}", headers=build_auth_headers(create_user())
+    )
+
+    assert response.status_code == 404

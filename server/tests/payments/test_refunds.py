@@ -1,0 +1,140 @@
+from datetime import timedelta
+
+import pytest
+
+from dev.sandbox.cards import FAILING_REFUND_CARD, PENDING_REFUND_CARD
+from lastloaf.database import db, get_current_time
+from lastloaf.gateways.payment import RefundStatus
+from lastloaf.payments.models import Refund
+from lastloaf.payments.refund_delivery import record_refund_status
+from lastloaf.payments.signals import refund_status_changed
+from lastloaf.payments.tasks import resend_refunds, send_refund
+from tests.payments.factories import add_order_refund, create_charged_order, create_refund
+
+
+@pytest.fixture
+def resend_after(time_machine):
+    def run_beat_task(**duration):
+        time_machine.move_to(get_current_time() + timedelta(**duration))
+        resend_refunds()
+        db.session.expire_all()
+
+    return run_beat_task
+
+
+@pytest.fixture
+def unqueued_refund(monkeypatch):
+    """A committed refund whose task message was lost."""
+    with monkeypatch.context() as patch:
+        patch.setattr(send_refund, "delay", lambda refund_id: None)
+        return create_refund(create_charged_order())
+
+
+def list_refunded_amounts(payment_gateway):
+    return [refund.amount_cents for refund in payment_gateway.list_refunds()]
+
+
+def test_refund_is_sent_after_commit(payment_gateway):
+    refund = create_refund(create_charged_order(), amount_cents=150)
+
+    assert refund.status is RefundStatus.SUCCEEDED
+    assert list_refunded_amounts(payment_gateway) == [150]
+
+
+def test_rolled_back_refund_is_not_sent(payment_gateway):
+    add_order_refund(create_charged_order())
+
+    db.session.rollback()
+    db.session.commit()
+
+    assert list_refunded_amounts(payment_gateway) == []
+
+
+def test_refund_with_a_lost_task_message_is_resent(unqueued_refund, resend_after):
+    resend_after(seconds=10)
+
+    assert unqueued_refund.status is RefundStatus.SUCCEEDED
+
+
+def test_refund_leased_by_a_killed_worker_is_resent(unqueued_refund, resend_after):
+    Refund.acquire_lease(unqueued_refund.id)
+
+    resend_after(minutes=3)
+
+    assert unqueued_refund.status is RefundStatus.SUCCEEDED
+
+
+@pytest.mark.parametrize("fault_name", ["error_before_rate", "error_after_rate"])
+def test_refund_is_made_once_after_an_outage(sandbox, payment_gateway, resend_after, fault_name):
+    order = create_charged_order()
+    sandbox.set_faults(method="POST", **{fault_name: 1})
+    refund = create_refund(order, amount_cents=100)
+    assert refund.status is RefundStatus.PENDING
+
+    sandbox.set_faults()
+    resend_after(seconds=10)
+
+    assert refund.status is RefundStatus.SUCCEEDED
+    assert list_refunded_amounts(payment_gateway) == [100]
+
+
+def test_retry_delay_grows(sandbox, resend_after):
+    order = create_charged_order()
+    sandbox.set_faults(error_before_rate=1)
+    refund = create_refund(order)
+    first_delay = refund.next_attempt_at - get_current_time()
+
+    resend_after(minutes=1)
+
+    assert refund.next_attempt_at - get_current_time() > first_delay
+
+
+def test_rejected_refund_fails():
+    order = create_charged_order()
+
+    assert create_refund(order, order.total_cents + 1).status is RefundStatus.FAILED
+
+
+@pytest.mark.parametrize(
+    ("card", "initial_status", "final_status"),
+    [
+        (PENDING_REFUND_CARD, RefundStatus.PENDING, RefundStatus.SUCCEEDED),
+        (FAILING_REFUND_CARD, RefundStatus.SUCCEEDED, RefundStatus.FAILED),
+    ],
+)
+def test_status_change_is_found_without_a_webhook(
+    sandbox, resend_after, card, initial_status, final_status
+):
+    refund = create_refund(create_charged_order(card))
+    assert refund.status is initial_status
+
+    sandbox.settle_refunds()
+    resend_after(minutes=2)
+
+    assert refund.status is final_status
+
+
+def test_polling_ends_when_a_refund_can_no_longer_fail(resend_after):
+    refund = create_refund(create_charged_order())
+
+    resend_after(days=31)
+
+    assert refund.next_attempt_at is None
+
+
+def test_stale_response_does_not_undo_a_failure(unqueued_refund):
+    record_refund_status(unqueued_refund.id, RefundStatus.FAILED, "re_1")
+
+    record_refund_status(unqueued_refund.id, RefundStatus.SUCCEEDED, "re_1")
+
+    assert unqueued_refund.status is RefundStatus.FAILED
+
+
+def test_status_change_is_signaled_once(unqueued_refund, resend_after):
+    order_ids = []
+
+    with refund_status_changed.connected_to(lambda order_id: order_ids.append(order_id)):
+        resend_after(minutes=2)
+        resend_after(minutes=10)
+
+    assert order_ids == [unqueued_refund.order_id]

@@ -30,7 +30,7 @@ def allow_photo_sized_body() -> None:
 @blueprint.arguments(PhotoUploadSchema, location="files", as_kwargs=True)
 @blueprint.response(201, UrlSchema)
 def upload_photo(file: FileStorage) -> dict[str, str]:
-    """Upload a JPEG, PNG, WebP or HEIC photo. It is deleted after a day unless a listing uses it."""
+    """Upload a JPEG, PNG, WebP or HEIC photo. It expires after a day unless a listing uses it."""
     photo = photos.create_photo(get_current_user(), file.stream)
     return {"url": build_photo_url(photo.id, PhotoSize.FULL)}
 

@@ -33,7 +33,7 @@ from lastloaf.listings.photo_urls import PhotoSize
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)
 DELETION_BATCH_SIZE = 200
 
-# The largest accepted image takes hundreds of megabytes to decode, so a process decodes one at once.
+# Decoding the largest accepted image takes hundreds of megabytes, so uploads take turns.
 _decoder_semaphore = BoundedSemaphore(1)
 
 

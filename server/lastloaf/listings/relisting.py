@@ -83,7 +83,7 @@ def relist_listings(
 
 
 def copy_listing(source: Listing, window: PickupWindow, quantity: int) -> Listing:
-    """Publish `source` in `window` unless it already was. The caller locks the store and commits."""
+    """Publish `source` in `window` at most once. The caller locks the store and commits."""
     _check_use_by([source], window)
     existing_copy = _find_copies(source.store, window).get(source.id)
     return existing_copy or _publish_copy(source, window, quantity)

@@ -16,6 +16,7 @@ from sqlalchemy import (
     Subquery,
     bindparam,
     cast,
+    literal_column,
     select,
     text,
 )
@@ -34,7 +35,8 @@ RING_GROWTH_FACTOR = 4
 DISTANCE_HM = text(
     f"""floor(0.5 + {2 * EARTH_RADIUS_KM * HECTOMETRES_PER_KM} * asin(sqrt(
         sin(radians(listings.lat - :lat) / 2) ^ 2
-        + cos(radians(listings.lat)) * cos(radians(:lat)) * sin(radians(listings.lng - :lng) / 2) ^ 2
+        + cos(radians(listings.lat)) * cos(radians(:lat))
+            * sin(radians(listings.lng - :lng) / 2) ^ 2
     )))"""
 ).bindparams(bindparam("lat", type_=Double), bindparam("lng", type_=Double))
 
@@ -57,7 +59,7 @@ def select_ring_listings(
             *conditions,
         )
         # OFFSET keeps PostgreSQL from inlining the distance into each clause that refers to it.
-        .offset(text("0"))
+        .offset(literal_column("0"))
         .subquery()
     )
     return candidates, candidates.c.distance_hm.between(bindparam("min_hm"), bindparam("max_hm"))
@@ -71,14 +73,14 @@ def collect_rows(
     radius_km: float,
     row_count: int,
     start_hm: int = 0,
-) -> list[Row[Any]]:
+) -> list[Row[*tuple[Any, ...]]]:
     """Run `statement` on one ring after another until it has returned `row_count` rows.
 
     `statement` is built on select_ring_listings and is limited by the parameter `row_count`.
     """
     radius_hm = round(radius_km * HECTOMETRES_PER_KM)
     parameters = {**parameters, "lat": center.lat, "lng": center.lng, "now": get_current_time()}
-    rows: list[Row[Any]] = []
+    rows: list[Row[*tuple[Any, ...]]] = []
     # A ring far from the centre is long, so it starts narrower.
     min_hm, width_hm = start_hm, max(FIRST_RING_WIDTH_HM - start_hm, 2)
     while len(rows) < row_count and min_hm <= radius_hm:

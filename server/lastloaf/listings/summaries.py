@@ -37,7 +37,7 @@ LISTING_COLUMNS = (
 STORE_COLUMNS = (Store.name.label("store_name"), Store.time_zone)
 
 
-def serialize_summary(row: Row[Any], distance_km: float | None) -> dict[str, object]:
+def serialize_summary(row: Row[*tuple[Any, ...]], distance_km: float | None) -> dict[str, object]:
     """Match ListingSummarySchema, from a row of LISTING_COLUMNS and STORE_COLUMNS."""
     return {
         "id": str(row.id),

@@ -1,4 +1,4 @@
-"""A store's country, time zone and currency: derived from its pin unless the owner corrects them."""
+"""A store's country, time zone and currency, derived from its pin unless they are given."""
 
 from typing import NamedTuple
 

@@ -53,7 +53,8 @@ class UpdateStoreSchema(CreateStoreSchema):
 
     def __init__(self, **kwargs: Any) -> None:
         # partial=True would also make the point's two coordinates optional.
-        super().__init__(**kwargs | {"partial": tuple(self._declared_fields)})
+        kwargs["partial"] = tuple(self._declared_fields)
+        super().__init__(**kwargs)
 
 
 class StoreSchema(ResponseSchema):

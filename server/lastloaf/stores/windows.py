@@ -50,7 +50,7 @@ def get_next_default_window(store: Store) -> PickupWindow:
 
 
 def _get_earliest_suggested_start() -> datetime:
-    """Return a round time that stays valid for at least one interval, so there is time to submit."""
+    """Return a round time that stays valid for one interval, which leaves time to submit."""
     start = get_current_time() + MIN_PICKUP_LEAD_TIME + 2 * SUGGESTED_START_INTERVAL
     start_of_hour = start.replace(minute=0, second=0, microsecond=0)
     return start - (start - start_of_hour) % SUGGESTED_START_INTERVAL

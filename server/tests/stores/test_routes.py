@@ -1,0 +1,185 @@
+import pytest
+
+from lastloaf.accounts.models import Role
+from lastloaf.stores.models import StoreStatus
+from tests.accounts.factories import build_auth_headers, create_user
+from tests.stores.factories import SAN_FRANCISCO, create_store
+
+BERLIN = {"lat": 52.52, "lng": 13.405}
+KUWAIT_CITY = {"lat": 29.37, "lng": 47.98}
+MID_PACIFIC = {"lat": -40.0, "lng": -130.0}
+PARIS = {"lat": 48.853, "lng": 2.349}
+TOKYO = {"lat": 35.69, "lng": 139.69}
+
+
+def post_store(client, user=None, **overrides):
+    body = {
+        "name": "Corner Bakery",
+        "type": "bakery",
+        "address": "1500 Haight Street",
+        "point": SAN_FRANCISCO,
+        "phone": "+1 415 555 0132",
+        "defaultPickupStart": "17:00",
+        "defaultPickupEnd": "19:00",
+    }
+    headers = build_auth_headers(user or create_user())
+    return client.post("/stores", json=body | overrides, headers=headers)
+
+
+def patch_store(client, store, **changes):
+    return client.patch(
+        f"/stores/{store.id}", json=changes, headers=build_auth_headers(store.owner)
+    )
+
+
+def test_new_store_is_a_draft(client):
+    response = post_store(client)
+
+    assert (response.status_code, response.json["status"]) == (201, "draft")
+
+
+def test_creating_a_store_grants_the_operator_role(client):
+    user = create_user()
+
+    post_store(client, user)
+
+    assert user.has_role(Role.OPERATOR)
+
+
+def test_second_store_is_refused(client):
+    response = post_store(client, create_store().owner)
+
+    assert (response.status_code, response.json["code"]) == (409, "storeAlreadyExists")
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_region"),
+    [
+        ({"point": SAN_FRANCISCO}, ("US", "America/Los_Angeles", "USD")),
+        ({"point": BERLIN}, ("DE", "Europe/Berlin", "EUR")),
+        ({"point": TOKYO}, ("JP", "Asia/Tokyo", "JPY")),
+        ({"point": PARIS, "countryCode": "GB"}, ("GB", "Europe/London", "GBP")),
+        ({"timeZone": "America/Denver"}, ("US", "America/Denver", "USD")),
+        (
+            {"point": MID_PACIFIC, "countryCode": "NZ", "timeZone": "Pacific/Chatham"},
+            ("NZ", "Pacific/Chatham", "NZD"),
+        ),
+    ],
+)
+def test_region_comes_from_the_pin_unless_corrected(client, overrides, expected_region):
+    store = post_store(client, **overrides).json
+
+    assert (store["countryCode"], store["timeZone"], store["currency"]) == expected_region
+
+
+@pytest.mark.parametrize(
+    ("point", "phone", "expected_phone"),
+    [
+        (SAN_FRANCISCO, "(415) 555-0132", "+14155550132"),
+        (SAN_FRANCISCO, " 1.415.555.0132 ", "+14155550132"),
+        (SAN_FRANCISCO, "\u202a+1 415\u2011555\u00a00132\u202c", "+14155550132"),
+        (BERLIN, "030 / 123 456 78", "+493012345678"),
+        (BERLIN, "+49 (0)30 12345678", "+493012345678"),
+        (BERLIN, "0033 1 42 68 53 00", "+33142685300"),
+    ],
+)
+def test_phone_is_stored_in_e164(client, point, phone, expected_phone):
+    assert post_store(client, point=point, phone=phone).json["phone"] == expected_phone
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_fields"),
+    [
+        ({"name": "  "}, {"name": "required"}),
+        ({"name": "x" * 81}, {"name": "tooLong"}),
+        ({"phone": "555-0132"}, {"phone": "invalidPhone"}),
+        ({"phone": "ask at the counter"}, {"phone": "invalidPhone"}),
+        ({"point": {"lat": 91, "lng": 0}}, {"point": "outOfRange"}),
+        ({"point": MID_PACIFIC}, {"point": "unknownLocation"}),
+        ({"point": KUWAIT_CITY}, {"countryCode": "unsupportedCurrency"}),
+        ({"countryCode": "ZZ"}, {"countryCode": "unsupportedCurrency"}),
+        ({"point": BERLIN, "countryCode": "US"}, {"timeZone": "required"}),
+        ({"timeZone": "Mars/Olympus"}, {"timeZone": "invalid"}),
+        ({"defaultPickupStart": "25:00"}, {"defaultPickupStart": "invalid"}),
+        ({"defaultPickupEnd": "17:00"}, {"defaultPickupEnd": "pickupEndNotAfterStart"}),
+    ],
+)
+def test_invalid_store_names_the_field(client, overrides, expected_fields):
+    response = post_store(client, **overrides)
+
+    assert (response.status_code, response.json["fields"]) == (422, expected_fields)
+
+
+def test_markup_in_the_name_stays_literal(client):
+    assert post_store(client, name="<b>Tom & Jo's</b>").json["name"] == "<b>Tom & Jo's</b>"
+
+
+def test_owner_gets_own_store(client):
+    store = create_store()
+
+    response = client.get("/me/store", headers=build_auth_headers(store.owner))
+
+    assert (response.json["id"], response.json["platformFeePercent"]) == (str(store.id), 10)
+
+
+def test_user_without_a_store_gets_404(client):
+    assert client.get("/me/store", headers=build_auth_headers(create_user())).status_code == 404
+
+
+def test_public_store_omits_payout_details(client):
+    response = client.get(f"/stores/{create_store().id}", headers=build_auth_headers(create_user()))
+
+    assert response.status_code == 200
+    assert "hasPayoutAccount" not in response.json
+
+
+@pytest.mark.parametrize(
+    ("rating_count", "rating_sum", "expected_average"), [(0, 0, None), (3, 14, 4.7), (4, 17, 4.3)]
+)
+def test_rating_average_rounds_half_up(rating_count, rating_sum, expected_average):
+    store = create_store(rating_count=rating_count, rating_sum=rating_sum)
+
+    assert store.rating_average == expected_average
+
+
+def test_other_operator_cannot_edit_a_store(client):
+    headers = build_auth_headers(create_store().owner)
+
+    response = client.patch(f"/stores/{create_store().id}", json={"name": "Mine"}, headers=headers)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [{"name": "New name"}, {"closedUntil": "2027-08-01"}, {"defaultPickupEnd": "00:30"}],
+)
+def test_owner_edits_a_field(client, changes):
+    assert changes.items() <= patch_store(client, create_store(), **changes).json.items()
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_fields"),
+    [
+        ({"address": "1 New Street"}, {"point": "required"}),
+        ({"point": {"lat": 37.7}}, {"point": "required"}),
+        ({"countryCode": "GB"}, {"countryCode": "locked"}),
+        ({"point": BERLIN}, {"countryCode": "locked"}),
+    ],
+)
+def test_invalid_edit_names_the_field(client, changes, expected_fields):
+    assert patch_store(client, create_store(), **changes).json["fields"] == expected_fields
+
+
+def test_currency_follows_the_pin_before_a_payout_account_exists(client):
+    store = create_store(status=StoreStatus.DRAFT, payout_account_id=None)
+
+    assert patch_store(client, store, point=BERLIN).json["currency"] == "EUR"
+
+
+def test_small_pin_move_keeps_a_corrected_time_zone(client):
+    store = create_store(time_zone="America/Denver")
+
+    response = patch_store(client, store, point={"lat": 37.771, "lng": -122.448})
+
+    assert response.json["timeZone"] == "America/Denver"

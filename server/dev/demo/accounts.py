@@ -8,7 +8,7 @@ from dev.demo.client import ApiClient
 from dev.demo.data import ACCOUNTS, Json
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.passwords import hash_password
-from lastloaf.database import db
+from lastloaf.database import db, get_current_time
 
 
 @cache
@@ -25,6 +25,8 @@ def sign_in(account: Json, role: Role = Role.BUYER) -> ApiClient:
             display_name=account["displayName"],
             password_hash=get_password_hash(),
             roles=sorted({Role.BUYER, role}),
+            # The first email link to an unverified address would clear the password.
+            email_verified_at=get_current_time(),
         )
         db.session.add(user)
         db.session.commit()

@@ -1,6 +1,7 @@
 """The application under test: real PostgreSQL and Redis, with tasks run right after commit."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 from decimal import Decimal
 from pathlib import Path
 from typing import Any
@@ -16,6 +17,7 @@ from dev.sandbox import keys
 from lastloaf.app import create_app
 from lastloaf.config import Config
 from lastloaf.database import db
+from lastloaf.extensions import limiter
 from lastloaf.gateways import Gateways
 from lastloaf.gateways.payment import PaymentGateway
 from lastloaf.gateways.photo_storage import FilePhotoStorage
@@ -81,7 +83,9 @@ def gateways(config: Config, payment_gateway: PaymentGateway) -> Gateways:
 
 @pytest.fixture(scope="session")
 def app(config: Config, gateways: Gateways) -> Flask:
-    app = create_app(config, gateways)
+    # The limiter is initialised and then switched off, so that a test can switch it on.
+    app = create_app(replace(config, ratelimit_enabled=True), gateways)
+    limiter.enabled = False
     app.testing = True
     app.test_client_class = IsolatedClient
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)

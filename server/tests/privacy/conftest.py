@@ -1,0 +1,58 @@
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+from lastloaf.accounts.models import User
+from lastloaf.database import db
+from lastloaf.follows.models import Follow
+from lastloaf.listings.models import Listing
+from lastloaf.listings.photos import attach_photos, create_photo
+from lastloaf.notifications.socket_push import SocketPushGateway
+from lastloaf.orders.models import OrderStatus
+from lastloaf.ratings.models import Rating
+from lastloaf.stores.models import Store
+from tests.accounts.factories import build_auth_headers, create_agent, create_user
+from tests.accounts.helpers import request_email_link
+from tests.listings.factories import create_listing
+from tests.orders.factories import create_order_in_status
+from tests.stores.factories import create_store
+from tests.support.helpers import send_message, start_thread
+
+
+def create_listing_with_photo(store: Store) -> Listing:
+    file = BytesIO()
+    Image.new("RGB", (8, 8)).save(file, "PNG")
+    file.seek(0)
+    photo_ids = [create_photo(store.owner, file).id]
+    attach_photos(store.owner_id, photo_ids)
+    return create_listing(store, photo_ids=photo_ids)
+
+
+@pytest.fixture
+def active_user(client) -> User:
+    """A user who has bought, rated, followed, sold, scheduled and written to support."""
+    user = create_user(email="wilhelmina@example.com", display_name="Wilhelmina Quartermain")
+    headers = build_auth_headers(user)
+    request_email_link(client, user.email)
+    SocketPushGateway().register(user.id, "phone")
+
+    order = create_order_in_status(OrderStatus.COMPLETED, buyer=user)
+    db.session.add(Rating(order_id=order.id, stars=5))
+    db.session.add(Follow(user_id=user.id, store_id=order.store_id))
+
+    listing = create_listing_with_photo(create_store(owner=user))
+    create_order_in_status(OrderStatus.COMPLETED, listing)
+    schedule = {
+        "listingId": listing.id,
+        "weekdays": [1],
+        "publishTime": "09:00",
+        "pickupStartTime": "17:00",
+        "pickupEndTime": "18:00",
+        "quantity": 1,
+    }
+    client.post(f"/stores/{listing.store_id}/schedules", json=schedule, headers=headers)
+
+    thread_path = start_thread(client, user, body=f"I am {user.email}", orderId=order.id)
+    send_message(client, create_agent(), thread_path, f"Hello {user.display_name}")
+    return user

@@ -1,0 +1,94 @@
+import pytest
+from sqlalchemy import select
+
+from lastloaf.database import db
+from lastloaf.listings.models import ListingStatus, Photo
+from lastloaf.orders.models import OPEN_STATUSES, CancelReason, OrderStatus
+from lastloaf.schedules.models import Schedule
+from lastloaf.stores.models import StoreStatus
+from tests.accounts.factories import build_auth_headers, create_user
+from tests.accounts.helpers import sign_in_by_email_link
+from tests.database_helpers import list_tables_containing
+from tests.listings.factories import create_listing
+from tests.orders.factories import create_order_in_status, create_pending_order
+
+PARTICIPANTS = [
+    pytest.param(lambda order: order.buyer, id="buyer"),
+    pytest.param(lambda order: order.store.owner, id="operator"),
+]
+
+
+def delete_account(client, user):
+    return client.delete("/me", headers=build_auth_headers(user))
+
+
+@pytest.mark.parametrize("attribute", ["email", "display_name", "id"])
+def test_personal_data_is_in_no_table(client, active_user, attribute):
+    value = str(getattr(active_user, attribute))
+    assert "users" in list_tables_containing(value)
+
+    delete_account(client, active_user)
+
+    assert list_tables_containing(value) == []
+
+
+def test_photo_files_are_removed(client, config, active_user):
+    file_pattern = f"{db.session.scalar(select(Photo.id))}*"
+    assert list(config.photo_directory.rglob(file_pattern))
+
+    delete_account(client, active_user)
+
+    assert list(config.photo_directory.rglob(file_pattern)) == []
+
+
+def test_schedules_are_removed(client, active_user):
+    delete_account(client, active_user)
+
+    assert db.session.scalars(select(Schedule)).all() == []
+
+
+def test_token_is_refused_after_deletion(client):
+    headers = build_auth_headers(create_user())
+
+    client.delete("/me", headers=headers)
+
+    assert client.get("/me", headers=headers).status_code == 401
+
+
+def test_email_can_sign_up_again(client):
+    delete_account(client, create_user(email="ada@example.com"))
+
+    assert sign_in_by_email_link(client, "ada@example.com").json["isNewUser"]
+
+
+def test_store_and_listings_go_offline(client):
+    listing = create_listing()
+
+    delete_account(client, listing.store.owner)
+
+    assert (listing.store.status, listing.status) == (StoreStatus.SUSPENDED, ListingStatus.EXPIRED)
+
+
+def test_past_order_is_kept_without_its_buyer(client):
+    order = create_order_in_status(OrderStatus.COMPLETED)
+
+    delete_account(client, order.buyer)
+
+    assert (order.status, order.buyer_id) == (OrderStatus.COMPLETED, None)
+
+
+@pytest.mark.parametrize("status", OPEN_STATUSES)
+@pytest.mark.parametrize("get_participant", PARTICIPANTS)
+def test_open_order_refuses_deletion(client, status, get_participant):
+    response = delete_account(client, get_participant(create_order_in_status(status)))
+
+    assert (response.status_code, response.json["code"]) == (409, "openOrdersExist")
+
+
+@pytest.mark.parametrize("get_participant", PARTICIPANTS)
+def test_unpaid_order_is_cancelled(client, get_participant):
+    order = create_pending_order()
+
+    delete_account(client, get_participant(order))
+
+    assert order.cancel_reason is CancelReason.ACCOUNT_DELETED

@@ -1,0 +1,47 @@
+from tests.accounts.factories import build_auth_headers, create_user
+
+
+def export_data(client, user):
+    return client.get("/me/export", headers=build_auth_headers(user)).json
+
+
+def list_populated_sections(data):
+    return {name for name, section in data.items() if section}
+
+
+def create_export_url(client, user):
+    return client.post("/me/export-link", headers=build_auth_headers(user)).json["url"]
+
+
+def test_export_has_every_kind_of_data(client, active_user):
+    data = export_data(client, active_user)
+
+    assert list_populated_sections(data) == data.keys()
+
+
+def test_export_has_no_data_of_other_users(client, active_user):
+    assert list_populated_sections(export_data(client, create_user())) == {"exportedAt", "user"}
+
+
+def test_export_has_no_pickup_code(client, active_user):
+    [order] = export_data(client, active_user)["orders"]
+
+    assert "pickupCode" not in order
+
+
+def test_link_downloads_the_export_without_a_bearer_token(client):
+    user = create_user()
+
+    response = client.get(create_export_url(client, user))
+
+    assert response.json["user"]["email"] == user.email
+    assert response.headers["Content-Disposition"].startswith("attachment")
+
+
+def test_link_is_revoked_with_the_sessions(client):
+    user = create_user()
+    url = create_export_url(client, user)
+
+    client.put("/me/password", json={"password": "new password"}, headers=build_auth_headers(user))
+
+    assert client.get(url).status_code == 401

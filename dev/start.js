@@ -62,6 +62,10 @@ const runProcesses = async (settings, { hasMetro, hasDemo }) => {
       await runServerCommand(['python', '-m', 'dev.demo'], {
         env: settings.environment,
         signal: group.signal,
+      }).catch(error => {
+        throw new SetupError(
+          `${error.message}\nSkip the demo data with \`npm run dev -- --no-seed\`, or start afresh with --reset.`,
+        );
       });
     }
     await group.start({ ...processes, ...(hasMetro && { metro }) });

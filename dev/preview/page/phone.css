@@ -24,7 +24,7 @@
 }
 
 .phone-controls button:hover {
-  filter: brightness(1.2);
+  opacity: 0.85;
 }
 
 .phone-controls .account {

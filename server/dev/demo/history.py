@@ -16,7 +16,7 @@ from lastloaf.stores.windows import PickupWindow, build_pickup_window
 
 FEATURED_DAY_COUNT = 14
 FEATURED_DAILY_LISTING_COUNT = 3
-NO_SHOW_PROBABILITY = 0.05
+NO_SHOW_PROBABILITY = 0.03
 STAR_WEIGHTS = {5: 14, 4: 5, 3: 1}
 
 
@@ -51,17 +51,17 @@ def replay_day(store: DemoStore, day: date, buyers: list[ApiClient]) -> None:
     window = build_pickup_window(
         store.model, day, store.model.default_pickup_start, store.model.default_pickup_end
     )
-    with time_machine.travel(window.start - timedelta(hours=4)):
-        listings = [
-            store.publish_listing(item, window.start, window.end)
-            for item in choose_items(store, day)
-        ]
-
-    buyer_count = random.randint(2, len(buyers)) if store.is_featured else 3
-    for index, buyer in enumerate(random.sample(buyers, buyer_count)):
-        # A listing has two orders at most in the featured store, so its stock suffices.
-        quantity = random.randint(1, 2) if store.is_featured else 1
-        replay_order(store, buyer, (listings[index % len(listings)], quantity), window, random)
+    items = choose_items(store, day)
+    buyers = random.sample(buyers, random.randint(3, len(buyers)))
+    for index, item in enumerate(items):
+        quantities = {buyer: random.randint(1, 2) for buyer in buyers[index :: len(items)]}
+        quantity_total = sum(quantities.values()) + random.randint(0, 1)
+        with time_machine.travel(window.start - timedelta(hours=4)):
+            listing = store.publish_listing(
+                {**item, "quantityTotal": quantity_total}, window.start, window.end
+            )
+        for buyer, quantity in quantities.items():
+            replay_order(store, buyer, (listing, quantity), window, random)
 
 
 def replay_order(

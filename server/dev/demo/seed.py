@@ -23,15 +23,15 @@ def seed_demo() -> None:
     ]
 
     replay_history(stores, [buyer, *customers])
+    run_periodic_tasks()
 
-    is_first_run = not buyer.get("/support/threads")["items"]
     for store in stores:
         new_listings = refresh_offers(store)
         if store.is_featured and len(new_listings) == len(store.definition["listings"]):
             activity.place_open_orders(store, new_listings, buyer, customers)
-        if store.is_featured and is_first_run:
+        if store.is_featured and store.is_new:
             activity.create_schedule(store)
-    if is_first_run:
+    if not buyer.get("/support/threads")["items"]:
         activity.follow_stores(buyer, stores)
         activity.open_support_threads(buyer, customers[0], agent)
 
@@ -45,11 +45,10 @@ def replay_history(stores: list[DemoStore], buyers: list[ApiClient]) -> None:
     with click.progressbar(missing_days, label="Adding the demo's past orders") as entries:
         for store, day in entries:
             replay_day(store, day, buyers)
-    run_periodic_tasks()
 
 
 def run_periodic_tasks() -> None:
-    """Apply the deadlines that passed between the replayed days and now."""
+    """Apply the deadlines that passed since the replayed days or the previous start."""
     celery = current_app.extensions["celery"]
     for entry in celery.conf.beat_schedule.values():
         celery.tasks[entry["task"]]()

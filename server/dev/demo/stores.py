@@ -25,6 +25,7 @@ class DemoStore:
     definition: Json
     model: Store
     operator: ApiClient
+    is_new: bool
 
     @property
     def path(self) -> str:
@@ -71,9 +72,10 @@ class DemoStore:
 def open_store(definition: Json) -> DemoStore:
     """Return the store of `definition`, first registering it and setting up payouts if needed."""
     operator = sign_in(definition["owner"])
-    if find_store_by_owner(operator.user) is None:
+    is_new = find_store_by_owner(operator.user) is None
+    if is_new:
         operator.post("/stores", omit_keys(definition, "owner", "listings", "previousListings"))
-    store = DemoStore(definition, find_store_by_owner(operator.user), operator)
+    store = DemoStore(definition, find_store_by_owner(operator.user), operator, is_new)
 
     if store.model.status is StoreStatus.DRAFT:
         onboarding_url = operator.post(f"{store.path}/payout-onboarding")["url"]

@@ -22,7 +22,7 @@ ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 
 def deliver_notification(notification_id: UUID) -> None:
     notification = Notification.acquire_lease(notification_id)
-    user = notification and db.session.get(User, notification.user_id)
+    user = db.session.get(User, notification.user_id) if notification else None
     # Return the connection to the pool before the remote calls.
     db.session.commit()
     if notification is None or user is None:

@@ -41,6 +41,8 @@ class SocketPushGateway:
 
     def send(self, user_id: UUID, message: PushMessage) -> bool:
         tokens = db.session.scalars(select(Device.token).where(Device.user_id == user_id)).all()
+        # Return the connection to the pool before the remote call.
+        db.session.commit()
         payload = {name: str(value) for name, value in asdict(message).items()}
         publish_event("push", payload, [get_device_room(user_id, token) for token in tokens])
         return bool(tokens)

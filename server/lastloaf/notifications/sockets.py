@@ -5,8 +5,8 @@ from threading import Lock
 from uuid import UUID
 
 from flask import Flask, request
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.exc import SQLAlchemyError
 

@@ -31,6 +31,10 @@ class RecordingClient(socketio.Client):
         self.on("*", lambda name, payload: self.events.put((name, payload)))
         self.on("disconnect", lambda reason: self.events.put(("disconnect", reason)))
 
+    def disconnect(self):
+        # A closing handshake waits 3 seconds for a frame that the reader thread has consumed.
+        self.eio.ws.abort()
+
     def receive_event(self, timeout=EVENT_TIMEOUT_SECONDS):
         return self.events.get(timeout=timeout)
 
@@ -49,7 +53,7 @@ def connect_socket(config, server_url):
 
         def connect(auth):
             socket = RecordingClient(config.public_url)
-            stack.callback(socket.eio.disconnect, abort=True)
+            stack.callback(socket.disconnect)
             socket.connect(
                 server_url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
             )

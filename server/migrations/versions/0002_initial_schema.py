@@ -364,9 +364,9 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
     )
     op.create_index(
-        "ix_listings_location",
+        "ix_listings_location_pickup_start",
         "listings",
-        [sa.literal_column("point(lng, lat)")],
+        [sa.literal_column("point(lng, lat)"), "pickup_start"],
         unique=False,
         postgresql_using="gist",
         postgresql_where=sa.text("listings.status = 'active'"),
@@ -881,7 +881,7 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gist_trgm_ops(siglen=256)"},
     )
     op.drop_index(
-        "ix_listings_location",
+        "ix_listings_location_pickup_start",
         table_name="listings",
         postgresql_using="gist",
         postgresql_where=sa.text("listings.status = 'active'"),

@@ -31,7 +31,7 @@ listing_schema = ListingSchema()
 
 @blueprint.get("/listings")
 @login_required
-@blueprint.arguments(NearbyQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
 def list_nearby_listings(lat: float, lng: float, **query: Any) -> Response:
     """List the offers within a radius by rounded distance, pickup start and id."""
@@ -40,7 +40,7 @@ def list_nearby_listings(lat: float, lng: float, **query: Any) -> Response:
 
 @blueprint.get("/listings/<uuid:listing_id>")
 @login_required
-@blueprint.arguments(OptionalOriginQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(OptionalOriginQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSchema)
 def get_listing(listing_id: UUID, **coordinates: float) -> Response:
     """Get a listing in any status. Only its owner can get a draft."""
@@ -52,7 +52,7 @@ def get_listing(listing_id: UUID, **coordinates: float) -> Response:
 
 @blueprint.get("/stores/<uuid:store_id>/offers")
 @login_required
-@blueprint.arguments(OffersQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(OffersQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
 def list_store_offers(store_id: UUID, **query: Any) -> Response:
     """List what a store has on sale now."""
@@ -61,7 +61,7 @@ def list_store_offers(store_id: UUID, **query: Any) -> Response:
 
 @blueprint.get("/map/stores")
 @login_required
-@blueprint.arguments(AreaQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(AreaQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, build_page_schema(MapStoreSchema))
 def list_map_stores(lat: float, lng: float, radius_km: float) -> Page[store_map.MapStore]:
     """List the 100 nearest stores that have offers."""

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lastloaf.database import Entity, get_current_time
 from lastloaf.listings.photo_urls import PhotoSize, build_card_photo_url, build_photo_url
-from lastloaf.listings.search_text import normalize_search_text
+from lastloaf.listings.search_text import build_search_text
 from lastloaf.money import divide_half_up
 from lastloaf.stores.models import Store
 
@@ -83,7 +83,7 @@ class Listing(Entity):
         Index(None, "store_id", "pickup_start", "id"),
         Index("ix_listings_unexpired", "store_id", postgresql_where=IS_UNEXPIRED),
         Index(None, "available_until", postgresql_where=IS_CURRENT),
-        build_location_index("ix_listings_location", "location"),
+        build_location_index("ix_listings_location_pickup_start", "location", "pickup_start"),
         build_location_index("ix_listings_category_location", "category", "location"),
         build_location_index("ix_listings_location_search_text", "location", "search_text"),
     )
@@ -142,7 +142,7 @@ class Listing(Entity):
     def copy_search_fields(self) -> None:
         self.lat = self.store.lat
         self.lng = self.store.lng
-        self.search_text = normalize_search_text(f"{self.title} {self.store.name}")
+        self.search_text = build_search_text(self.title, self.store.name)
 
 
 @event.listens_for(Listing, "before_insert")

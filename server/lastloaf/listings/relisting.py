@@ -5,6 +5,7 @@ from copy import copy
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
 from lastloaf.database import db, get_current_time
@@ -55,7 +56,7 @@ def list_relist_suggestions(store: Store) -> list[Listing]:
         Listing,
         select(history)
         .where(history.title.not_in(on_sale_titles))
-        .distinct(history.title)
+        .ext(distinct_on(history.title))
         .order_by(history.title, history.pickup_start.desc(), history.created_at.desc())
         .subquery(),
     )

@@ -8,7 +8,7 @@ from lastloaf.geo.points import EARTH_RADIUS_KM, BoundingBox, Point, build_bound
 
 # Absorbs floating-point differences between this module and PostgreSQL.
 PADDING_KM = 0.001
-STRIP_COUNT = 10
+STRIP_COUNT = 16
 
 
 def cover_ring(center: Point, inner_km: float, outer_km: float) -> list[BoundingBox]:

@@ -82,7 +82,7 @@ def collect_rows(
     parameters = {**parameters, "lat": center.lat, "lng": center.lng, "now": get_current_time()}
     rows: list[Row[*tuple[Any, ...]]] = []
     # A ring far from the centre is long, so it starts narrower.
-    min_hm, width_hm = start_hm, max(FIRST_RING_WIDTH_HM - start_hm, 2)
+    min_hm, width_hm = start_hm, max(FIRST_RING_WIDTH_HM - start_hm // 4, 1)
     while len(rows) < row_count and min_hm <= radius_hm:
         max_hm = min(min_hm + width_hm - 1, radius_hm)
         ring = {
@@ -93,6 +93,8 @@ def collect_rows(
         }
         rows += db.session.connection().execute(statement, parameters | ring).all()
         min_hm, width_hm = max_hm + 1, width_hm * RING_GROWTH_FACTOR
+    # psycopg discards its prepared statements on ROLLBACK, which would otherwise end the request.
+    db.session.commit()
     return rows
 
 

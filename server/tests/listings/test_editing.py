@@ -53,6 +53,12 @@ def test_publishing_a_draft_needs_15_minutes(client):
     assert response.json["fields"] == {"pickupStart": "pickupTooSoon"}
 
 
+def test_edited_price_is_compared_with_the_stored_original(client):
+    response = patch_listing(client, create_listing(original_price_cents=1000), priceCents=1000)
+
+    assert response.json["fields"] == {"priceCents": "priceNotBelowOriginal"}
+
+
 def test_refused_edit_changes_nothing(client):
     listing = create_listing(title="Rye loaf")
 

@@ -2,25 +2,18 @@
 
 import time
 
-from babel.numbers import format_currency, get_currency_precision
 from flask import Blueprint, redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from dev.sandbox.accounts import ACCOUNT_LINK_KIND, get_account, mark_account_ready
 from dev.sandbox.intents import finish_payment
 from dev.sandbox.storage import Document, get_storage
+from lastloaf.gateways.payment_stripe_objects import decode_amount
+from lastloaf.money import format_money
 
 LINK_LIFETIME_SECONDS = 10 * 60
-# The processor counts these currencies in hundredths although they are displayed without decimals.
-TWO_DECIMAL_CURRENCIES = {"ALL", "COP", "HUF", "IDR", "ISK", "PKR", "RSD"}
 
 blueprint = Blueprint("pages", __name__)
-
-
-def format_amount(intent: Document) -> str:
-    currency = intent["currency"].upper()
-    digit_count = 2 if currency in TWO_DECIMAL_CURRENCIES else get_currency_precision(currency)
-    return format_currency(intent["amount"] / 10**digit_count, currency, locale="en")
 
 
 def is_link_usable(link: Document) -> bool:
@@ -32,7 +25,8 @@ def is_link_usable(link: Document) -> bool:
 def show_authentication(intent_id: str) -> ResponseReturnValue:
     with get_storage().begin_transaction():
         intent = get_storage().get("payment_intent", intent_id)
-    return render_template("authentication.html", intent=intent, amount=format_amount(intent))
+    amount = format_money(decode_amount(intent), intent["currency"].upper(), "en")
+    return render_template("authentication.html", intent=intent, amount=amount)
 
 
 @blueprint.post("/authenticate/<intent_id>")

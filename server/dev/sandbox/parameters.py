@@ -85,6 +85,7 @@ def build_list_response(kind: str, filter_names: Collection[str] = ()) -> Docume
     )
     return {
         "object": "list",
+        "url": request.path,
         "data": [serialize_document(document) for document in documents[:limit]],
         "has_more": len(documents) > limit,
     }

@@ -34,7 +34,8 @@ class UpdateScheduleSchema(ScheduleFieldsSchema):
     is_skipped_today = fields.Boolean()
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(**kwargs | {"partial": True})
+        kwargs["partial"] = True
+        super().__init__(**kwargs)
 
 
 class ScheduledListingSchema(ResponseSchema):

@@ -120,3 +120,10 @@ def test_authentication_cannot_revive_a_canceled_intent(payment_gateway, sandbox
     sandbox.complete_authentication(pending_intent)
 
     assert payment_gateway.get_payment_intent(intent.id).status == "canceled"
+
+
+def test_authentication_page_shows_the_amount(payment_gateway, sandbox, sandbox_app):
+    intent = create_intent(payment_gateway, amount_cents=1250)
+    next_action = sandbox.pay(intent.client_secret, cards.THREE_D_SECURE_CARD)["next_action"]
+
+    assert "$12.50" in sandbox_app.test_client().get(next_action["redirect_to_url"]["url"]).text

@@ -85,3 +85,9 @@ export const parsePrice = (text, currency) => {
 /** Rounds half up, as the server does. */
 export const getPercentSaved = (originalPriceCents, priceCents) =>
   Math.round(((originalPriceCents - priceCents) * 100) / originalPriceCents);
+
+/** Returns what a store receives of `totalCents`; the fee rounds half up. */
+export const getNetCents = (totalCents, feePercent) => {
+  const feeBasisPoints = Math.round(feePercent * 100);
+  return totalCents - Math.round((totalCents * feeBasisPoints) / 10_000);
+};

@@ -51,6 +51,7 @@ def get_order(order_id: UUID) -> Order:
 
 @blueprint.post("/orders/<uuid:order_id>/sync-payment")
 @login_required
+@limit_per_account("120/minute", per_address="1200/minute")
 @blueprint.response(200, BuyerOrderSchema)
 def sync_payment(order_id: UUID) -> Order:
     """Read the payment's state from the processor and apply it to the order."""

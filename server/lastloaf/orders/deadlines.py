@@ -26,6 +26,8 @@ logger = logging.getLogger(__name__)
 MAX_PAYMENT_DURATION = timedelta(minutes=15)
 CONFIRMATION_REMINDER_LEAD_TIME = timedelta(minutes=30)
 PICKUP_GRACE_PERIOD = timedelta(hours=2)
+# While the processor is slow, unbounded runs would pile up and occupy every worker thread.
+MAX_RUN_DURATION = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)
@@ -46,7 +48,10 @@ def find_due_order_ids(
 
 
 def enforce_deadline(deadline: Deadline) -> None:
-    """Apply `deadline` to each due order in its own transaction. Runs may overlap."""
+    """Apply `deadline` to each due order in its own transaction.
+
+    Runs may overlap. Orders that a run does not reach in MAX_RUN_DURATION are left to the next.
+    """
     now = get_current_time()
     for order_id in find_due_order_ids(deadline, now):
         try:
@@ -55,6 +60,8 @@ def enforce_deadline(deadline: Deadline) -> None:
             # One failing order must not block the rest. It stays due, and the audit reports it.
             db.session.rollback()
             logger.exception("could not apply %s to order %s", deadline.name, order_id)
+        if get_current_time() - now >= MAX_RUN_DURATION:
+            break
 
 
 def enforce_for_order(deadline: Deadline, order: Order, now: datetime) -> None:

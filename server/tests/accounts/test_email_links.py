@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -133,3 +134,17 @@ def test_page_passes_the_escaped_code_to_the_app(client):
     page = client.get("/links/sign-in", query_string={"code": 'a"b'})
 
     assert 'href="lastloaf://sign-in?code=a%22b"' in page.text
+
+
+def test_concurrent_redemptions_sign_in_once(app):
+    verifier = request_email_link(app.test_client())
+    body = {"code": get_emailed_code(), "verifier": verifier}
+
+    def post_redemption(index):
+        with app.app_context():
+            return app.test_client().post("/auth/email-link/redeem", json=body).status_code
+
+    with ThreadPoolExecutor(4) as executor:
+        statuses = sorted(executor.map(post_redemption, range(4)))
+
+    assert statuses == [200, 401, 401, 401]

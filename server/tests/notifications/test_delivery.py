@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
@@ -178,3 +179,13 @@ def test_no_row_lock_is_held_during_smtp(gateways):
         notification = create_notification(create_user())
 
     assert locked_ids == [notification.id]
+
+
+def test_concurrent_workers_send_once(count_messages):
+    with simulate_broker_outage():
+        notification_id = str(create_notification(create_user()).id)
+
+    with ThreadPoolExecutor(8) as executor:
+        list(executor.map(deliver_notifications, [notification_id] * 8))
+
+    assert count_messages()["email"] == 1

@@ -14,7 +14,7 @@
 <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:520px;table-layout:fixed;overflow-wrap:break-word">
   <tr>
     <td align="center" style="padding:24px;border-radius:28px 28px 0 0;background:#1F5135">
-      <img src="{{ mascot_url }}" width="96" height="88" alt="" style="display:block">
+      <img src="{{ mascot_url }}" width="96" height="88" alt="" style="display:block;margin-bottom:8px;padding:16px 12px;border-radius:60px;background:#DFEEDD">
       <div style="color:#FFFFFF;font-size:28px;{{ heading_font }}">Lastloaf</div>
     </td>
   </tr>

@@ -1,10 +1,12 @@
 import { useSelector } from 'react-redux';
 
 import { useGetMeQuery } from '../api';
+import { useCheckoutRecovery } from '../hooks/lifecycle/useCheckoutRecovery';
 import { useDeviceRegistration } from '../hooks/lifecycle/useDeviceRegistration';
 import { useIncomingLinks } from '../hooks/lifecycle/useIncomingLinks';
 import { useLanguageSync } from '../hooks/lifecycle/useLanguageSync';
 import { useLiveUpdates } from '../hooks/lifecycle/useLiveUpdates';
+import { usePickupReminders } from '../hooks/lifecycle/usePickupReminders';
 import { useRefetchTriggers } from '../hooks/lifecycle/useRefetchTriggers';
 import { selectIsSignedIn } from '../redux/sessionSlice';
 
@@ -18,7 +20,9 @@ const AppLifecycle = () => {
   useLanguageSync();
   useDeviceRegistration();
   useLiveUpdates();
+  useCheckoutRecovery();
   useIncomingLinks();
+  usePickupReminders();
 
   return null;
 };

@@ -20,7 +20,14 @@ const createLine = (listing, quantity) => ({
   pickupEnd: listing.pickupEnd,
   allergens: listing.allergens,
   mayContainAllergens: listing.mayContainAllergens,
-  isAvailable: listing.status === 'active',
+  availableUntil: listing.availableUntil,
+  isAvailable: listing.status === 'active' && listing.store.status === 'active',
+});
+
+/** `addedPriceCents` outlives a refresh, so that the cart can show a change. */
+const createAddedLine = (listing, quantity) => ({
+  ...createLine(listing, quantity),
+  addedPriceCents: listing.priceCents,
 });
 
 const findLine = (cart, listingId) =>
@@ -58,7 +65,7 @@ export const cartSlice = createSlice({
       if (getConflict(cart, listing)) {
         return;
       }
-      const line = createLine(listing, quantity);
+      const line = createAddedLine(listing, quantity);
       cart.store = listing.store;
       if (findLine(cart, listing.id)) {
         updateLine(cart, listing.id, line);
@@ -68,7 +75,7 @@ export const cartSlice = createSlice({
     },
     cartReplaced: (_cart, { payload: { listing, quantity } }) => ({
       store: listing.store,
-      lines: [createLine(listing, quantity)],
+      lines: [createAddedLine(listing, quantity)],
     }),
     quantityChanged: (cart, { payload: { listingId, quantity } }) =>
       updateLine(cart, listingId, { quantity }),
@@ -88,6 +95,12 @@ export const cartSlice = createSlice({
         if (line) {
           Object.assign(line, createLine(listing, line.quantity));
           cart.store = listing.store;
+        }
+      })
+      .addMatcher(api.endpoints.getListing.matchRejected, (cart, action) => {
+        if (action.payload?.status === 404) {
+          const { listingId } = action.meta.arg.originalArgs;
+          updateLine(cart, listingId, { isAvailable: false });
         }
       })
       .addMatcher(api.endpoints.createOrder.matchRejected, (cart, action) => {

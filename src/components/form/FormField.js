@@ -2,13 +2,13 @@ import { useField } from 'formik';
 import TextField from './TextField';
 import { useFieldError } from './useFieldError';
 
-/** A TextField bound to the Formik field `name`. */
-const FormField = ({ name, onChangeText, onBlur, ...fieldProps }) => {
+/** A TextField bound to the Formik field `name`; `format` rewrites each input. */
+const FormField = ({ name, format, onChangeText, onBlur, ...fieldProps }) => {
   const [{ value }, , { setValue, setTouched }] = useField(name);
   const error = useFieldError(name);
 
   const handleChangeText = text => {
-    setValue(text);
+    setValue(format ? format(text) : text);
     onChangeText?.(text);
   };
   // An empty field gets its error on submit. An error that appears on blur

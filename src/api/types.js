@@ -4,6 +4,7 @@
 /** @typedef {Schemas['Point']} Point */
 /** @typedef {Schemas['OwnStore']} OwnStore */
 /** @typedef {Schemas['Listing']} Listing */
+/** @typedef {Schemas['ListingSummary']} ListingSummary */
 /** @typedef {Schemas['BuyerOrder']} BuyerOrder */
 /** @typedef {Schemas['StoreOrder']} StoreOrder */
 

@@ -17,6 +17,7 @@ const PagedList = ({
   skeleton = <SkeletonList />,
   empty,
   header,
+  footer,
   fallbackItems,
   onRefresh,
   contentContainerStyle,
@@ -49,7 +50,7 @@ const PagedList = ({
     return items ? empty : skeleton;
   };
 
-  const renderFooter = () => {
+  const renderPagingStatus = () => {
     if (query.isFetchingNextPage) {
       return (
         <ActivityIndicator
@@ -76,14 +77,23 @@ const PagedList = ({
       onEndReached={loadNextPage}
       ListHeaderComponent={
         header || isStale ? (
-          <View style={styles.header}>
+          <View style={styles.section}>
             {header}
             {isStale && <RefreshErrorNotice onRetry={query.refetch} />}
           </View>
         ) : null
       }
       ListEmptyComponent={renderEmpty()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={
+        footer ? (
+          <View style={styles.section}>
+            {renderPagingStatus()}
+            {footer}
+          </View>
+        ) : (
+          renderPagingStatus()
+        )
+      }
       {...scrollProps}
       {...listProps}
     />
@@ -91,7 +101,7 @@ const PagedList = ({
 };
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  section: { gap: spacing.md },
   spinner: { padding: spacing.md },
 });
 

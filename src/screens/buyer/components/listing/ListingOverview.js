@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Price, Tag, Touchable } from '../../../../components';
+import AllergenFilterNotice from '../../../../components/listings/AllergenFilterNotice';
+import DietTags from '../../../../components/listings/DietTags';
+import { sizes, spacing } from '../../../../theme';
+import { useOfferTags } from '../../hooks/useOfferTags';
+import { useOpenStore } from '../../hooks/useOpenStore';
+import StoreRating from '../store/StoreRating';
+
+const ListingOverview = ({ listing, availability }) => {
+  const { t } = useTranslation('browse');
+  const { store } = listing;
+  const openStore = useOpenStore(store.id);
+  const { discountTag, stockTag } = useOfferTags(listing, availability);
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <AppText variant="headline">{listing.title}</AppText>
+          <Touchable
+            role="link"
+            accessibilityHint={t('listing.openStore')}
+            onPress={openStore}
+            style={styles.storeLink}
+          >
+            <AppText
+              variant="secondary"
+              color="mutedText"
+              numberOfLines={1}
+              style={styles.storeName}
+            >
+              {store.name}
+            </AppText>
+            {store.ratingCount > 0 && <StoreRating store={store} />}
+            <Icon name="chevron-right" size={18} color="mutedText" />
+          </Touchable>
+        </View>
+        <Price
+          priceCents={listing.priceCents}
+          originalPriceCents={listing.originalPriceCents}
+          currency={listing.currency}
+          isOriginalBelow
+        />
+      </View>
+      <View style={styles.tags}>
+        <Tag {...discountTag} />
+        <Tag {...stockTag} />
+        <DietTags dietTags={listing.dietTags} />
+      </View>
+      <AllergenFilterNotice item={listing} />
+      {listing.description ? <AppText>{listing.description}</AppText> : null}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  titles: { flex: 1 },
+  storeLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
+  storeName: { flexShrink: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
+
+export default ListingOverview;

@@ -61,6 +61,7 @@ export const fakeApi = {
     addHandler(route, () => [status, { message: 'fake error', ...error }]),
   disconnect: route => addTransportError(route, AxiosError.ERR_NETWORK),
   timeOut: route => addTransportError(route, AxiosError.ECONNABORTED),
+  getAllRequests: () => requests,
   getRequests: route =>
     requests.filter(request => matchesRoute(route, request)),
 };

@@ -75,9 +75,8 @@ describe('an open order is refetched', () => {
 });
 
 test("another order's update refetches the list but not this order", async () => {
-  const { store } = await renderWithOrder();
   fakeApi.on('GET /orders', buildPage());
-  await act(() => callEndpoint(store, 'getOrders', 'active'));
+  await renderWithOrder();
 
   await emitFromServer('order:update', { orderId: buildId(2) });
 

@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, InfoRow, useToast } from '../../../../components';
+import { Card, IconButton, InfoRow } from '../../../../components';
 import PinMap from '../../../../components/map/PinMap';
-import { useServices } from '../../../../context/ServicesProvider';
+import { useOpenUrl } from '../../../../hooks/useOpenUrl';
 
 const OrderStoreCard = ({ store }) => {
   const { t } = useTranslation('orders');
-  const { linking } = useServices();
-  const { showToast } = useToast();
-
-  const callStore = () =>
-    linking.openUrl(`tel:${store.phone}`).catch(() =>
-      showToast(t('detail.callFailed', { phone: store.phone }), {
-        tone: 'info',
-      }),
-    );
+  const openUrl = useOpenUrl();
 
   return (
     <Card>
@@ -29,7 +21,7 @@ const OrderStoreCard = ({ store }) => {
               variant="plain"
               color="primary"
               label={t('detail.callStore')}
-              onPress={callStore}
+              onPress={() => openUrl(`tel:${store.phone}`)}
             />
           ) : null
         }

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, Divider, Mascot } from '../../../../components';
+import OrderLines from '../../../../components/orders/OrderLines';
+import { useAnimatedTransition } from '../../../../hooks/useAnimatedTransition';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { spacing, useTheme } from '../../../../theme';
+import { getRemainingQuantity } from '../../../../utils/orderRefunds';
+
+const MASCOT_SCALE = { inputRange: [0, 0.8, 1], outputRange: [0.3, 1.2, 1] };
+
+const HandoverCard = ({ order, onDismiss }) => {
+  const { t } = useTranslation('storeOrders');
+  const { colors } = useTheme();
+  const progress = useAnimatedTransition(1, 0);
+  const items = order.items.filter(item => getRemainingQuantity(item) > 0);
+  const title = t('verify.collected', { number: order.number });
+  const instruction = order.buyerName
+    ? t('verify.handOverTo', { name: order.buyerName })
+    : t('verify.handOver');
+
+  useAnnouncement(
+    [
+      title,
+      instruction,
+      ...items.map(item => `${getRemainingQuantity(item)} ${item.title}`),
+    ].join('. '),
+  );
+
+  return (
+    <Animated.View style={{ opacity: progress }}>
+      <Card style={{ borderColor: colors.success }}>
+        <View style={styles.heading}>
+          <Animated.View
+            style={[
+              styles.mascot,
+              {
+                backgroundColor: colors.successContainer,
+                transform: [{ scale: progress.interpolate(MASCOT_SCALE) }],
+              },
+            ]}
+          >
+            <Mascot pose="success" size={60} />
+          </Animated.View>
+          <View style={styles.titles}>
+            <AppText variant="sectionTitle" color="success">
+              {title}
+            </AppText>
+            <AppText color="mutedText">{instruction}</AppText>
+          </View>
+        </View>
+        <Divider />
+        <OrderLines items={items} />
+        <Button
+          title={t('verify.nextCustomer')}
+          variant="secondary"
+          isCompact
+          onPress={onDismiss}
+        />
+      </Card>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  mascot: { padding: 6, borderRadius: 36 },
+  titles: { flex: 1 },
+});
+
+export default HandoverCard;

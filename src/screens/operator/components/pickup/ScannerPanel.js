@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components';
+import { useAppState } from '../../../../hooks/useAppState';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import ScannerPlaceholder from './ScannerPlaceholder';
+import Viewfinder from './Viewfinder';
+
+/** The camera, or the reason why it cannot scan. */
+const ScannerPanel = ({ isVerifying, onScan }) => {
+  const { t } = useTranslation('storeOrders');
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const isInForeground = useAppState();
+  const isVisible = isFocused && isInForeground;
+  const permission = useCameraPermission(isVisible);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (!isOnline) {
+    return <ScannerPlaceholder icon="wifi-off" reason="offline" />;
+  }
+  if (hasFailed || permission.status === 'unavailable') {
+    return (
+      <ScannerPlaceholder icon="camera-off-outline" reason="unavailable">
+        {hasFailed && (
+          <Button
+            title={t('common:actions.retry')}
+            variant="secondary"
+            onPress={() => setHasFailed(false)}
+          />
+        )}
+      </ScannerPlaceholder>
+    );
+  }
+  if (['denied', 'blocked'].includes(permission.status)) {
+    return (
+      <ScannerPlaceholder
+        icon={permission.needsSettings ? 'camera-off-outline' : 'qrcode-scan'}
+        reason={permission.needsSettings ? 'blocked' : 'denied'}
+      >
+        {permission.status === 'denied' && (
+          <Button
+            title={t('scanner.allow')}
+            variant="secondary"
+            onPress={permission.requestPermission}
+          />
+        )}
+        {permission.needsSettings && (
+          <Button
+            title={t('common:actions.openSettings')}
+            variant="secondary"
+            onPress={permission.openSettings}
+          />
+        )}
+      </ScannerPlaceholder>
+    );
+  }
+  return (
+    <Viewfinder
+      hasPermission={permission.status === 'granted'}
+      isActive={isVisible}
+      isVerifying={isVerifying}
+      onScan={onScan}
+      onError={() => setHasFailed(true)}
+    />
+  );
+};
+
+export default ScannerPanel;

@@ -1,0 +1,23 @@
+const OPEN_STATUSES = ['paid', 'confirmed', 'ready'];
+const SETTLED_STATUSES = ['completed', 'noShow'];
+
+export const isOrderOpen = order => OPEN_STATUSES.includes(order.status);
+
+/** Whether the order was paid and has not been voided since. */
+export const isOrderSold = order =>
+  isOrderOpen(order) || SETTLED_STATUSES.includes(order.status);
+
+export const getRemainingQuantity = item =>
+  item.quantity - item.refundedQuantity;
+
+/** A failed refund returned no money, so it is not counted. */
+export const getRefundedCents = order =>
+  order.refunds
+    .filter(refund => refund.status !== 'failed')
+    .reduce((sum, refund) => sum + refund.amountCents, 0);
+
+/** A voided order is refundable only while its refund has failed. */
+export const getRefundableCents = order =>
+  isOrderSold(order) || order.refunds.length > 0
+    ? order.totalCents - getRefundedCents(order)
+    : 0;

@@ -9,6 +9,8 @@ from lastloaf.accounts import routes as account_routes
 from lastloaf.api import health
 from lastloaf.api.error_handlers import register_error_handlers
 from lastloaf.api.openapi import OPENAPI_SETTINGS, Api
+from lastloaf.api.request_logging import init_request_logging
+from lastloaf.api.response_headers import init_response_headers
 from lastloaf.background import init_celery
 from lastloaf.beat_schedule import build_beat_schedule
 from lastloaf.config import SERVER_DIRECTORY, Config
@@ -24,12 +26,14 @@ from lastloaf.notifications.sockets import init_sockets
 from lastloaf.orders import buyer_routes, refund_routes
 from lastloaf.orders import store_routes as store_order_routes
 from lastloaf.orders.receivers import connect_order_receivers
+from lastloaf.payments import commands as payment_commands
 from lastloaf.payments import routes as payment_routes
 from lastloaf.privacy import routes as privacy_routes
 from lastloaf.ratings import routes as rating_routes
 from lastloaf.reports import commands as report_commands
 from lastloaf.reports import routes as report_routes
 from lastloaf.schedules import routes as schedule_routes
+from lastloaf.stores import commands as store_commands
 from lastloaf.stores import routes as store_routes
 from lastloaf.support import routes as support_routes
 from lastloaf.webhooks import routes as webhook_routes
@@ -40,6 +44,7 @@ BLUEPRINTS = [
     health.blueprint,
     geo_routes.blueprint,
     store_routes.blueprint,
+    store_commands.blueprint,
     listing_routes.blueprint,
     browse_routes.blueprint,
     photo_routes.blueprint,
@@ -53,6 +58,7 @@ BLUEPRINTS = [
     report_routes.blueprint,
     report_commands.blueprint,
     payment_routes.blueprint,
+    payment_commands.blueprint,
     webhook_routes.blueprint,
     follow_routes.blueprint,
     schedule_routes.blueprint,
@@ -66,6 +72,8 @@ def create_app(config: Config, gateways: Gateways) -> Flask:
     app.config.update(OPENAPI_SETTINGS, MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES)
     app.extensions.update(config=config, gateways=gateways)
 
+    init_request_logging(app)
+    init_response_headers(app)
     init_database(app, config)
     init_limiter(app, config)
     init_socketio(app, config)

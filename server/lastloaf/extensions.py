@@ -10,6 +10,8 @@ from lastloaf.config import Config
 
 # An unresponsive Redis must delay a request only briefly; PostgreSQL holds all durable state.
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+# A client sends only its credentials and heartbeats.
+MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
 
 limiter = Limiter(get_remote_address)
 socketio = SocketIO()
@@ -34,6 +36,7 @@ def init_socketio(app: Flask, config: Config) -> None:
         client_manager=RedisManager(config.redis_url, channel=channel),
         cors_allowed_origins=[config.public_url, *config.socket_allowed_origins],
         manage_session=False,
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         transports=["websocket"],
     )
     # The subscriber above waits indefinitely for messages, so publishing has its own client.

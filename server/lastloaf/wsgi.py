@@ -1,11 +1,24 @@
 """The production entry point for gunicorn, Celery and the Flask CLI."""
 
 import os
+import sys
+
+from gunicorn.arbiter import Arbiter
 
 from lastloaf.app import create_app
-from lastloaf.config import load_config
+from lastloaf.config import ConfigError, load_config
+from lastloaf.logs import configure_logging
 from lastloaf.production import create_gateways
+from lastloaf.task_logging import connect_task_logging
 
-config = load_config(os.environ)
+try:
+    config = load_config(os.environ)
+except ConfigError as error:
+    print(error, file=sys.stderr)
+    # On this status gunicorn stops; on others it would respawn the worker forever.
+    sys.exit(Arbiter.APP_LOAD_ERROR)
+
+configure_logging(config.log_level)
+connect_task_logging()
 app = create_app(config, create_gateways(config))
 celery = app.extensions["celery"]

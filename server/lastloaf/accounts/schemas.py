@@ -7,7 +7,7 @@ from lastloaf.accounts.allergens import Allergen
 from lastloaf.accounts.models import MAX_DISPLAY_NAME_LENGTH, Role, normalize_email
 from lastloaf.api.fields import Length, Text, UtcDateTime
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
-from lastloaf.config import SOCIAL_NETWORKS
+from lastloaf.config_schema import SOCIAL_NETWORKS
 from lastloaf.emails.translations import Language
 from lastloaf.geo.schemas import PointSchema
 

@@ -20,10 +20,7 @@ MASCOT_PNG = files("lastloaf.emails").joinpath("templates", "mascot.png").read_b
 MASCOT_CONTENT_ID = "mascot@lastloaf"
 MAX_HEADER_LINE_LENGTH = 998
 SOCIAL_NETWORK_NAMES = {"tiktok": "TikTok", "youtube": "YouTube", "linkedin": "LinkedIn"}
-# A page's URL can hold a sign-in code or a signed token.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Referrer-Policy": "no-referrer",
     "Content-Security-Policy": (
         "default-src 'none'; img-src data:; style-src 'unsafe-inline'; frame-ancestors 'none'"
     ),

@@ -10,10 +10,7 @@ from lastloaf.privacy import deletion, export
 from lastloaf.privacy.schemas import DataExportSchema
 
 EXPORT_LINK_PURPOSE = "data-export"
-DOWNLOAD_HEADERS = {
-    "Content-Disposition": 'attachment; filename="lastloaf-data.json"',
-    "Cache-Control": "no-store",
-}
+DOWNLOAD_HEADERS = {"Content-Disposition": 'attachment; filename="lastloaf-data.json"'}
 
 blueprint = Blueprint("privacy", __name__)
 

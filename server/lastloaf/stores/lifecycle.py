@@ -19,6 +19,13 @@ def suspend_store(store: Store) -> None:
     store.status = StoreStatus.SUSPENDED
 
 
+def lift_suspension(store: Store) -> None:
+    """Make a suspended store a draft, which its payout account then activates."""
+    lock_store(store)
+    if store.status is StoreStatus.SUSPENDED:
+        store.status = StoreStatus.DRAFT
+
+
 def anonymize_store(store: Store) -> None:
     """Take the store offline and remove what identifies its owner."""
     suspend_store(store)

@@ -1,13 +1,10 @@
 from typing import Any
 from uuid import UUID
 
-import click
-
 from lastloaf.accounts.authentication import get_current_user, login_required
 from lastloaf.api.openapi import Blueprint
-from lastloaf.database import db
 from lastloaf.errors import NotFoundError
-from lastloaf.stores import editing, lifecycle, queries
+from lastloaf.stores import editing, queries
 from lastloaf.stores.models import Store
 from lastloaf.stores.schemas import (
     CreateStoreSchema,
@@ -16,7 +13,7 @@ from lastloaf.stores.schemas import (
     UpdateStoreSchema,
 )
 
-blueprint = Blueprint("stores", __name__, description="Stores", cli_group=None)
+blueprint = Blueprint("stores", __name__, description="Stores")
 
 
 @blueprint.post("/stores")
@@ -55,16 +52,3 @@ def get_store(store_id: UUID) -> Store:
 def update_store(store_id: UUID, **changes: Any) -> Store:
     """Edit the user's store. A changed address needs `point` too."""
     return editing.update_store(queries.get_owned_store(store_id, get_current_user()), **changes)
-
-
-@blueprint.cli.command("suspend-store")
-@click.argument("store_id", type=click.UUID)
-def suspend_store(store_id: UUID) -> None:
-    """Hide a store's offers and stop its schedules. Its open orders continue."""
-    try:
-        store = queries.get_store(store_id)
-    except NotFoundError as error:
-        raise click.ClickException(str(error)) from error
-    lifecycle.suspend_store(store)
-    db.session.commit()
-    click.echo(f"Suspended {store.name}.")

@@ -1,0 +1,1 @@
+"""The production processes on loopback, for race tests, the fault run and benchmarks."""

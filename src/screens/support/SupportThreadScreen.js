@@ -1,3 +1,50 @@
-const SupportThreadScreen = () => null;
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, ScrollBody } from '../../components';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import Composer from './components/threads/Composer';
+import MessageList from './components/threads/MessageList';
+import ThreadHeader from './components/threads/ThreadHeader';
+import ThreadOrderCard from './components/threads/ThreadOrderCard';
+import { useConversation } from './hooks/useConversation';
+
+const SupportThreadScreen = ({ route }) => {
+  const { t } = useTranslation('support');
+  const { threadId, orderId } = route.params ?? {};
+  const conversation = useConversation({ threadId, orderId });
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const listRef = useRef(null);
+  const order = conversation.thread?.order;
+
+  const handleSend = body => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+    return conversation.sendBody(body);
+  };
+
+  return (
+    <Screen
+      header={<ThreadHeader conversation={conversation} />}
+      footer={<Composer onSend={handleSend} />}
+      offlineMessage={t('composer.offline')}
+      isScrollable={false}
+    >
+      {order && !isKeyboardVisible && <ThreadOrderCard order={order} />}
+      {conversation.isNew ? (
+        <ScrollBody>
+          <EmptyState
+            pose="base"
+            title={t('thread.emptyTitle')}
+            message={
+              orderId ? t('thread.emptyOrderMessage') : t('thread.emptyMessage')
+            }
+          />
+        </ScrollBody>
+      ) : (
+        <MessageList ref={listRef} conversation={conversation} />
+      )}
+    </Screen>
+  );
+};
 
 export default SupportThreadScreen;

@@ -20,3 +20,11 @@ export const openMenuItem = async (page, name) => {
   await page.getByRole('tab', { name: 'Menu' }).click();
   await page.getByRole('button', { name }).click();
 };
+
+export const signOut = async page => {
+  await openMenuItem(page, 'Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+};

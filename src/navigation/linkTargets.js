@@ -17,6 +17,10 @@ const LINK_TARGETS = new Map([
     'store-orders',
     { mode: 'operator', screen: 'StoreOrderDetail', idParam: 'orderId' },
   ],
+  [
+    'store-listings',
+    { mode: 'operator', screen: 'Tabs', params: { screen: 'StoreListings' } },
+  ],
   ['inbox', { mode: 'support', screen: 'SupportThread', idParam: 'threadId' }],
   ['support', { screen: 'SupportThread', idParam: 'threadId' }],
   ['password', { screen: 'Password' }],
@@ -32,12 +36,12 @@ export const getLinkTarget = (path, { roles, hasPendingCheckout }) => {
   if (!target) {
     return null;
   }
-  const { mode, screen, idParam, needsCheckout } = target;
+  const { mode, screen, params, idParam, needsCheckout } = target;
   const canOpen =
     (!mode || roles.includes(mode)) &&
     (!idParam || id) &&
     (!needsCheckout || hasPendingCheckout);
   return canOpen
-    ? { mode, screen, params: idParam && { [idParam]: id } }
+    ? { mode, screen, params: idParam ? { [idParam]: id } : params }
     : null;
 };

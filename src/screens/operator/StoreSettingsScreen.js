@@ -1,3 +1,49 @@
-const StoreSettingsScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateStoreMutation } from '../../api';
+import { Button, useToast } from '../../components';
+import FormScreen from '../../components/form/FormScreen';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useOwnStore } from '../../hooks/useOwnStore';
+import { createValidator } from '../../utils/forms';
+import ClosedUntilCard from './components/store/ClosedUntilCard';
+import StoreFormSections from './components/store/StoreFormSections';
+import StoreStatusNotice from './components/store/StoreStatusNotice';
+import { storeSchema, toStoreChanges, toStoreValues } from './forms/storeForm';
+
+const StoreSettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation('storeSetup');
+  const { showToast } = useToast();
+  const { data: store } = useOwnStore();
+  const [updateStore] = useUpdateStoreMutation();
+  const [initialValues] = useState(() => toStoreValues(store));
+  const { formik } = useApiForm({
+    initialValues,
+    validate: createValidator(storeSchema),
+    save: values =>
+      updateStore({
+        storeId: store.id,
+        ...toStoreChanges(initialValues, values),
+      }),
+    onSaved: () => {
+      showToast(t('settings.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      formik={formik}
+      title={t('settings.title')}
+      subtitle={store.name}
+      footer={<Button title={t('settings.save')} onPress={formik.submitForm} />}
+    >
+      <StoreStatusNotice />
+      <StoreFormSections store={store} />
+      <ClosedUntilCard store={store} />
+    </FormScreen>
+  );
+};
 
 export default StoreSettingsScreen;

@@ -1,0 +1,27 @@
+import { useField } from 'formik';
+
+import {
+  ChipGroup,
+  FieldFrame,
+  MultiSelectChips,
+  useFieldError,
+} from '../../../../components';
+
+/** Chips bound to the Formik field `name`; an array value allows several. */
+const FormChips = ({ name, label, hint, options }) => {
+  const [{ value }, , { setValue }] = useField(name);
+  const error = useFieldError(name);
+  const chipProps = { label, options, onChange: setValue };
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      {Array.isArray(value) ? (
+        <MultiSelectChips values={value} {...chipProps} />
+      ) : (
+        <ChipGroup value={value} {...chipProps} />
+      )}
+    </FieldFrame>
+  );
+};
+
+export default FormChips;

@@ -1,0 +1,120 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import {
+  Button,
+  FieldFrame,
+  FormField,
+  Notice,
+  useFieldError,
+} from '../../../../components';
+import LocationFailureNotice from '../../../../components/location/LocationFailureNotice';
+import PlaceCandidateList from '../../../../components/location/PlaceCandidateList';
+import { useCurrentPosition } from '../../../../components/location/useCurrentPosition';
+import { usePlaceSearch } from '../../../../components/location/usePlaceSearch';
+import PinMap from '../../../../components/map/PinMap';
+import { isAddressLocated, MAX_ADDRESS_LENGTH } from '../../forms/storeForm';
+import { useStorePin } from '../../hooks/useStorePin';
+
+const AddressFields = () => {
+  const { t } = useTranslation('storeSetup');
+  const { values, setFieldTouched } = useFormikContext();
+  const pointError = useFieldError('point');
+  const { suggestPin, movePin, relocatePin } = useStorePin();
+  const search = usePlaceSearch(suggestPin);
+  const { requestPosition, failure } = useCurrentPosition();
+  const isLocated = isAddressLocated(values);
+
+  const findAddress = () => {
+    Keyboard.dismiss();
+    if (!isLocated) {
+      search.submit();
+    }
+  };
+
+  const pinCurrentPosition = async () => {
+    if (!values.address.trim()) {
+      setFieldTouched('address');
+      return;
+    }
+    const point = await requestPosition();
+    if (point) {
+      relocatePin(point);
+    }
+  };
+
+  const renderSearch = () =>
+    search.candidates ? (
+      <PlaceCandidateList
+        candidates={search.candidates}
+        onSelect={suggestPin}
+      />
+    ) : (
+      <Button
+        title={t('address.find')}
+        variant="secondary"
+        icon="map-search-outline"
+        isLoading={search.isSearching}
+        onPress={findAddress}
+      />
+    );
+
+  const renderMap = () => (
+    <>
+      {values.isPinConfirmed ? (
+        <Notice tone="success" message={t('address.pinConfirmed')} />
+      ) : (
+        <Notice
+          tone="info"
+          icon="gesture-tap"
+          message={t('address.pinPrompt')}
+          actionTitle={t('address.keepPin')}
+          onActionPress={() => movePin(values.point)}
+        />
+      )}
+      <PinMap
+        point={values.point}
+        address={values.locatedAddress}
+        isInteractive
+        onPress={movePin}
+        style={styles.map}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormField
+        name="address"
+        label={t('address.label')}
+        hint={t('address.hint')}
+        icon="map-marker-outline"
+        maxLength={MAX_ADDRESS_LENGTH}
+        autoCapitalize="words"
+        autoComplete="street-address"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={search.changeText}
+        onSubmitEditing={findAddress}
+      />
+      <FieldFrame error={(!isLocated && search.errorMessage) || pointError}>
+        {isLocated ? renderMap() : renderSearch()}
+      </FieldFrame>
+      <Button
+        title={t('address.useCurrentPosition')}
+        variant="text"
+        icon="crosshairs-gps"
+        isCompact
+        onPress={pinCurrentPosition}
+      />
+      <LocationFailureNotice failure={failure} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { height: 240 },
+});
+
+export default AddressFields;

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCreateStoreMutation } from '../../../../api';
+import { Button } from '../../../../components';
+import FormScreen from '../../../../components/form/FormScreen';
+import { useApiForm } from '../../../../hooks/useApiForm';
+import { createValidator } from '../../../../utils/forms';
+import {
+  EMPTY_STORE_VALUES,
+  storeSchema,
+  toStoreBody,
+} from '../../forms/storeForm';
+import StoreFormSections from './StoreFormSections';
+
+const NewStoreStep = ({ onCreated }) => {
+  const { t } = useTranslation('storeSetup');
+  const [createStore] = useCreateStoreMutation();
+  const { formik } = useApiForm({
+    initialValues: EMPTY_STORE_VALUES,
+    validate: createValidator(storeSchema),
+    save: values => createStore(toStoreBody(values)),
+    onSaved: onCreated,
+  });
+
+  return (
+    <FormScreen
+      formik={formik}
+      title={t('setup.title')}
+      subtitle={t('setup.detailsStep')}
+      footer={
+        <Button title={t('setup.continue')} onPress={formik.submitForm} />
+      }
+    >
+      <StoreFormSections />
+    </FormScreen>
+  );
+};
+
+export default NewStoreStep;

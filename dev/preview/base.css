@@ -27,3 +27,8 @@ body.app :is(input, textarea) {
 body.framed > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/* A phone's multiline input grows with its text. */
+body.app textarea {
+  field-sizing: content;
+}

@@ -16,9 +16,7 @@ const PlaceCandidateList = ({ candidates, onSelect }) => {
         <MenuRow
           key={index}
           icon="map-marker-outline"
-          title={candidate.name}
-          subtitle={candidate.label}
-          aria-label={candidate.label}
+          title={candidate.label}
           onPress={() => onSelect(candidate)}
         />
       ))}

@@ -1,10 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
-import Mascot from '../mascot/Mascot';
+import MascotCircle from '../mascot/MascotCircle';
 
 const MAX_CIRCLE_SIZE = 210;
+const MIN_CIRCLE_SIZE = 72;
+// Room for a header, the texts, the action and a tab bar.
+const HEIGHT_WITHOUT_CIRCLE = 500;
 
 const EmptyState = ({
   pose = 'empty',
@@ -15,24 +18,20 @@ const EmptyState = ({
   style,
   children,
 }) => {
-  const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
-  const circleSize = Math.min(MAX_CIRCLE_SIZE, windowHeight / 4);
+  const circleSize = Math.min(
+    MAX_CIRCLE_SIZE,
+    Math.max(MIN_CIRCLE_SIZE, windowHeight - HEIGHT_WITHOUT_CIRCLE),
+  );
 
   return (
     <View style={[styles.state, style]}>
-      <View
-        style={[
-          styles.circle,
-          {
-            width: circleSize,
-            height: circleSize,
-            backgroundColor: colors.primaryContainer,
-          },
-        ]}
-      >
-        <Mascot pose={pose} size={circleSize * 0.82} />
-      </View>
+      <MascotCircle
+        pose={pose}
+        size={circleSize}
+        color="primaryContainer"
+        style={styles.mascot}
+      />
       <AppText variant="headline" align="center">
         {title}
       </AppText>
@@ -62,13 +61,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     paddingTop: spacing.sm,
   },
-  circle: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    borderRadius: MAX_CIRCLE_SIZE / 2,
-  },
+  mascot: { marginBottom: spacing.md },
   action: { marginTop: spacing.md },
 });
 

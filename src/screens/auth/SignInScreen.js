@@ -12,12 +12,12 @@ import {
   getSubmitKeyProps,
 } from '../../components/form/returnKeys';
 import SubmitButton from '../../components/form/SubmitButton';
+import MascotHeader from '../../components/layout/MascotHeader';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { spacing } from '../../theme';
 import { validateSignIn } from '../../utils/accountValidators';
 import PromptLink from './components/PromptLink';
-import SignInHeader from './components/SignInHeader';
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation('auth');
@@ -34,7 +34,16 @@ const SignInScreen = ({ navigation }) => {
 
   return (
     <FormikProvider value={formik}>
-      <Screen header={<SignInHeader />} contentStyle={styles.content}>
+      <Screen
+        header={
+          <MascotHeader
+            title={t('common:appName')}
+            titleVariant="display"
+            message={t('signIn.tagline')}
+          />
+        }
+        contentStyle={styles.content}
+      >
         <EmailField {...getNextKeyProps(passwordRef)} />
         <PasswordField ref={passwordRef} {...getSubmitKeyProps(formik)} />
         <Button

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button, Screen } from '../../components';
+import MascotHeader from '../../components/layout/MascotHeader';
 import { locationPromptDismissed } from '../../redux/locationSlice';
-import LocationHero from './components/location/LocationHero';
 import PlaceEntry from './components/location/PlaceEntry';
 
 const LocationPromptScreen = () => {
@@ -10,7 +10,11 @@ const LocationPromptScreen = () => {
   const dispatch = useDispatch();
 
   return (
-    <Screen header={<LocationHero />}>
+    <Screen
+      header={
+        <MascotHeader title={t('prompt.title')} message={t('prompt.message')} />
+      }
+    >
       <PlaceEntry />
       <Button
         title={t('prompt.skip')}

@@ -35,7 +35,7 @@ const FilterChips = ({ filters, onChange, onAllergensPress }) => {
           )}
           {hasAllergenFilter && (
             <Chip
-              icon="shield-check-outline"
+              icon="filter-outline"
               label={t('filters.without', {
                 allergens: formatAllergens(excludedAllergens),
               })}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   BottomSheet,
@@ -78,6 +79,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
           }))}
           value={radiusKm}
           onChange={setRadiusKm}
+          style={styles.radiusOptions}
         />
       </FieldFrame>
       <FieldFrame label={t('filters.category')}>
@@ -101,5 +103,10 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  // The five options then fit on one line of a 390-point screen.
+  radiusOptions: { columnGap: 5 },
+});
 
 export default FilterSheet;

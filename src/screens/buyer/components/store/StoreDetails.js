@@ -1,28 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  InfoRow,
-  MenuRow,
-  SectionTitle,
-  useToast,
-} from '../../../../components';
+import { Card, InfoRow, MenuRow, SectionTitle } from '../../../../components';
 import PinMap from '../../../../components/map/PinMap';
-import { useServices } from '../../../../context/ServicesProvider';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useOpenUrl } from '../../../../hooks/useOpenUrl';
 
 const StoreDetails = ({ store }) => {
   const { t } = useTranslation('browse');
-  const { linking } = useServices();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
   const { formatWallTime } = useFormatters();
   const { address, phone, pickupInstructions } = store;
-
-  const callStore = () =>
-    linking
-      .openUrl(`tel:${phone}`)
-      .catch(() =>
-        showToast(t('store.callFailed', { phone }), { tone: 'info' }),
-      );
 
   return (
     <>
@@ -47,7 +33,7 @@ const StoreDetails = ({ store }) => {
             icon="phone-outline"
             title={t('store.call')}
             subtitle={phone}
-            onPress={callStore}
+            onPress={() => openUrl(`tel:${phone}`)}
           />
         ) : null}
       </Card>

@@ -1,0 +1,185 @@
+import { act, screen } from '@testing-library/react-native';
+
+import StoreListingsScreen from '../../../src/screens/operator/StoreListingsScreen';
+import { fakeApi, renderScreen } from '../../helpers';
+import {
+  buildId,
+  buildListing,
+  buildOwnStore,
+  buildPage,
+} from '../../fakes/fixtures';
+import { pickDateTime, pressControl } from './inventoryHelpers';
+
+const LIST_ROUTE = 'GET /stores/{id}/listings';
+const RELIST_ROUTE = 'POST /stores/{id}/relist';
+const UPDATE_ROUTE = 'PATCH /listings/{id}';
+const NEXT_WINDOW = {
+  pickupStart: '2099-01-02T01:30:00Z',
+  pickupEnd: '2099-01-02T02:30:00Z',
+};
+
+const buildPreviousItems = (itemCount, overrides) =>
+  Array.from({ length: itemCount }, (_, index) =>
+    buildListing({
+      id: buildId(index + 1),
+      title: `Item ${index + 1}`,
+      status: 'expired',
+      ...overrides,
+    }),
+  );
+
+const renderListings = ({ listings = [], previous = [], ...options } = {}) => {
+  fakeApi.on(LIST_ROUTE, ({ params }) =>
+    buildPage(params.group === 'current' ? listings : []),
+  );
+  fakeApi.on('GET /stores/{id}/relist-suggestions', {
+    items: previous,
+    ...NEXT_WINDOW,
+  });
+  fakeApi.on(RELIST_ROUTE, buildPage([]), 201);
+  return renderScreen(StoreListingsScreen, { mode: 'operator', ...options });
+};
+
+const getRelistBody = () => fakeApi.getRequests(RELIST_ROUTE)[0].body;
+
+test('a row shows its status and stock', async () => {
+  await renderListings({ listings: [buildListing({ quantityLeft: 2 })] });
+
+  expect(
+    await screen.findByLabelText(
+      'Morning pastry box, Live, $4.99 · 2 of 5 left',
+    ),
+  ).toBeTruthy();
+});
+
+test('the header totals today’s sales', async () => {
+  const pickupStart = new Date().toISOString();
+  await renderListings({
+    listings: [buildListing({ quantityLeft: 2, pickupStart })],
+  });
+
+  expect(await screen.findByText('1 today · 3 of 5 sold')).toBeTruthy();
+});
+
+test.each([
+  ['Drafts', 'No drafts'],
+  ['Ended', 'Nothing has ended yet'],
+])('the %s tab has its own empty state', async (tabName, title) => {
+  await renderListings({ listings: [buildListing()] });
+
+  await pressControl(tabName, 'tab');
+
+  expect(await screen.findByText(title)).toBeTruthy();
+});
+
+test.each([
+  ['active', 'Pause', 'paused'],
+  ['paused', 'Resume', 'active'],
+])('a listing that is %s offers %s', async (status, action, nextStatus) => {
+  fakeApi.on(UPDATE_ROUTE, buildListing());
+  await renderListings({ listings: [buildListing({ status })] });
+
+  await pressControl(/^Morning pastry box/);
+  await pressControl(action);
+
+  expect(fakeApi.getRequests(UPDATE_ROUTE)[0].body).toEqual({
+    status: nextStatus,
+  });
+});
+
+test('a cancelled deletion sends no request', async () => {
+  await renderListings({ listings: [buildListing()] });
+  await pressControl(/^Morning pastry box/);
+  await pressControl(/Delete/);
+
+  await pressControl('Cancel');
+
+  expect(fakeApi.getRequests('DELETE /listings/{id}')).toEqual([]);
+});
+
+test.each([
+  ['draft', 'Your store isn’t open yet'],
+  ['suspended', 'Your store is suspended'],
+])('a %s store is told why it cannot sell', async (status, title) => {
+  await renderListings({ ownStore: buildOwnStore({ status }) });
+
+  expect(await screen.findByText(title)).toBeTruthy();
+});
+
+describe('relisting', () => {
+  test('only the six most recent items are preselected', async () => {
+    await renderListings({ previous: buildPreviousItems(8) });
+
+    await pressControl('Publish 6 listings');
+
+    expect(getRelistBody().items).toHaveLength(6);
+  });
+
+  test('an older item can be added', async () => {
+    await renderListings({ previous: buildPreviousItems(7) });
+
+    await pressControl('Show 1 more item');
+    await pressControl('Increase Item 7');
+    await pressControl('Publish 7 listings');
+
+    expect(getRelistBody().items[6]).toEqual({
+      listingId: buildId(7),
+      quantity: 1,
+    });
+  });
+
+  test('an item at zero is left out', async () => {
+    await renderListings({
+      previous: buildPreviousItems(2, { quantityTotal: 1 }),
+    });
+
+    await pressControl('Decrease Item 1');
+    await pressControl('Publish 1 listing');
+
+    expect(getRelistBody().items).toEqual([
+      { listingId: buildId(2), quantity: 1 },
+    ]);
+  });
+
+  test('a row shows its allergens', async () => {
+    await renderListings({
+      previous: buildPreviousItems(1, { allergens: ['milk'] }),
+    });
+
+    expect(await screen.findByText(/Contains milk/i)).toBeTruthy();
+  });
+
+  test('the window can be changed', async () => {
+    await renderListings({ previous: buildPreviousItems(1) });
+
+    await pressControl(/^Change pickup time/);
+    await pickDateTime('Pickup until', '2099-01-02T04:00:00Z');
+    await pressControl('Use this time');
+    await pressControl('Publish 1 listing');
+
+    expect(getRelistBody().pickupEnd).toBe('2099-01-02T04:00:00.000Z');
+  });
+
+  test('an item past its use-by date cannot be published', async () => {
+    await renderListings({
+      previous: buildPreviousItems(1, {
+        expiryType: 'useBy',
+        expiryDate: '2098-12-31',
+      }),
+    });
+
+    await screen.findByText('Past its use-by date at pickup');
+    expect(screen.getByLabelText('Add a quantity to publish')).toBeDisabled();
+  });
+
+  test('publishing is disabled offline', async () => {
+    const { services } = await renderListings({
+      previous: buildPreviousItems(1),
+    });
+    await screen.findByText('Item 1');
+
+    await act(async () => services.network.emitConnectivity(false));
+
+    expect(screen.getByLabelText('Publish 1 listing')).toBeDisabled();
+  });
+});

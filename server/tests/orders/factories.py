@@ -41,6 +41,13 @@ def charge_card(order: Order, card: str = SUCCESSFUL_CARD) -> dict:
     return SandboxClient(get_config().payment_api_url).pay(intent.client_secret, card)
 
 
+def create_charged_order(quantities: Mapping[Listing, int]) -> Order:
+    """Create a pendingPayment order whose successful charge the server has not yet seen."""
+    order = create_cart_order(quantities)
+    charge_card(order)
+    return order
+
+
 def pay_order(order: Order, card: str = SUCCESSFUL_CARD) -> Order:
     charge_card(order, card)
     sync_payment(order)

@@ -1,0 +1,59 @@
+import pytest
+
+from tests.listings.factories import create_listing
+from tests.live.synchronization import list_status_codes, run_race, wait_for_outbox
+from tests.orders.factories import create_order_in_status, create_paid_order
+from tests.orders.helpers import (
+    list_processor_refund_amounts,
+    post_cancel,
+    post_confirm,
+    post_missing_item,
+    post_refund,
+    post_reject,
+    post_verify,
+)
+
+
+@pytest.mark.parametrize(
+    ("first_action", "second_action", "expected_status"),
+    [(post_cancel, post_confirm, "cancelled"), (post_confirm, post_cancel, "confirmed")],
+)
+def test_only_the_first_of_cancel_and_confirm_wins(
+    live_client, first_action, second_action, expected_status
+):
+    order = create_paid_order()
+
+    responses = run_race(order, first_action(live_client, order), second_action(live_client, order))
+
+    assert list_status_codes(responses) == [200, 409]
+    assert [event.status for event in order.timeline] == ["pendingPayment", "paid", expected_status]
+
+
+def test_second_verification_reports_already_collected(live_client):
+    order = create_order_in_status("ready")
+
+    first, second = run_race(order, *[post_verify(live_client, order)] * 2)
+
+    assert (first.json()["status"], second.json()["code"]) == ("completed", "alreadyCollected")
+
+
+@pytest.mark.parametrize(
+    ("first_action", "second_action", "expected_amounts"),
+    [
+        (post_refund, post_refund, [800]),
+        (post_cancel, post_refund, [800]),
+        (post_reject, post_cancel, [800]),
+        (post_refund, post_missing_item, [800]),
+        (post_missing_item, post_missing_item, [400]),
+        (post_missing_item, post_refund, [400, 400]),
+    ],
+)
+def test_concurrent_refunds_return_each_unit_once(
+    live_client, first_action, second_action, expected_amounts
+):
+    order = create_paid_order(create_listing(price_cents=400), quantity=2)
+
+    run_race(order, first_action(live_client, order), second_action(live_client, order))
+
+    wait_for_outbox()
+    assert list_processor_refund_amounts(order) == expected_amounts

@@ -29,7 +29,9 @@ const getBrowserState = async name => {
 const BROWSER_REQUESTS = {
   // The scanner stand-in opens no camera, so there is no prompt to show.
   camera: async () => (await getBrowserState('camera')) !== 'denied',
-  location: async () => (await getCurrentPosition()).status !== 'denied',
+  location: async () =>
+    (await getBrowserState('location')) === 'granted' ||
+    (await getCurrentPosition()).status !== 'denied',
   notifications: async () =>
     (await getBrowserState('notifications')) === 'granted' ||
     (await Notification.requestPermission()) === 'granted',

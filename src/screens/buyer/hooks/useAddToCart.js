@@ -11,8 +11,8 @@ import {
 } from '../../../redux/cartSlice';
 
 /**
- * Returns a function that adds `quantity` of `listing`, after a prompt if that
- * replaces the cart. It opens the cart and resolves true, unless refused.
+ * Returns a function that adds `quantity` of `listing` and opens the cart,
+ * after a prompt if that replaces the cart's lines.
  */
 export const useAddToCart = listing => {
   const { t } = useTranslation('browse');
@@ -39,13 +39,12 @@ export const useAddToCart = listing => {
         title: t('replaceCart.fullTitle'),
         message: t('replaceCart.fullMessage', { limit: MAX_CART_LINES }),
       });
-      return false;
+      return;
     }
     if (conflict && !(await confirmReplacement())) {
-      return false;
+      return;
     }
     dispatch((conflict ? cartReplaced : listingAdded)({ listing, quantity }));
     navigation.navigate('Cart', undefined, { pop: true });
-    return true;
   };
 };

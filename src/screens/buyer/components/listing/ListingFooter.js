@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,6 +19,9 @@ const ListingFooter = ({ listing, availability }) => {
   );
   const [chosenQuantity, setChosenQuantity] = useState(null);
 
+  // A quantity set in the cart replaces the one chosen here.
+  useEffect(() => setChosenQuantity(null), [cartLine?.quantity]);
+
   if (availability !== 'onSale') {
     return (
       <>
@@ -34,11 +37,9 @@ const ListingFooter = ({ listing, availability }) => {
   );
   const total = formatMoney(quantity * listing.priceCents, listing.currency);
 
-  const handleAdd = async () => {
-    if (await addToCart(quantity)) {
-      // From here on the stepper follows the cart line.
-      setChosenQuantity(null);
-    }
+  // Returns no promise: the button would show progress behind the prompt.
+  const handleAdd = () => {
+    addToCart(quantity);
   };
 
   return (

@@ -8,17 +8,22 @@ import { useOfferTags } from '../../hooks/useOfferTags';
 import { useOpenStore } from '../../hooks/useOpenStore';
 import StoreRating from '../store/StoreRating';
 
+const MAX_HEADLINE_LENGTH = 36;
+
 const ListingOverview = ({ listing, availability }) => {
   const { t } = useTranslation('browse');
   const { store } = listing;
   const openStore = useOpenStore(store.id);
   const { discountTag, stockTag } = useOfferTags(listing, availability);
+  const isTitleLong = listing.title.length > MAX_HEADLINE_LENGTH;
 
   return (
     <>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <AppText variant="headline">{listing.title}</AppText>
+          <AppText variant={isTitleLong ? 'sectionTitle' : 'headline'}>
+            {listing.title}
+          </AppText>
           <Touchable
             role="link"
             accessibilityHint={t('listing.openStore')}

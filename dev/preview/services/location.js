@@ -20,7 +20,7 @@ const getBrowserPosition = () =>
       ({ coords: { latitude: lat, longitude: lng } }) =>
         resolve({ status: 'success', point: { lat, lng } }),
       error => resolve({ status: getErrorStatus(error) }),
-      { timeout: 15_000 },
+      { timeout: 15_000, maximumAge: 60_000 },
     );
   });
 

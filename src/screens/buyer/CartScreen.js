@@ -1,5 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -48,7 +49,15 @@ const CartScreen = ({ navigation }) => {
   const checkout = useCheckout(order =>
     navigation.dispatch(createOpenOrderAction(order)),
   );
+  const scrollRef = useRef(null);
   const isEmpty = cart.lines.length === 0;
+  const failure = checkout.isSheetOpen ? null : checkout.failure;
+
+  useEffect(() => {
+    if (failure) {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
+  }, [failure]);
 
   return (
     <Screen
@@ -56,13 +65,12 @@ const CartScreen = ({ navigation }) => {
       subtitle={cart.store?.name}
       offlineMessage={t('cart.offline')}
       onRefresh={() => dispatch(api.util.invalidateTags(['Listing']))}
+      scrollRef={scrollRef}
       footer={
         !isEmpty && <CartFooter cart={cart} checkout={checkout} now={now} />
       }
     >
-      {!checkout.isSheetOpen && (
-        <PaymentFailureNotice failure={checkout.failure} />
-      )}
+      <PaymentFailureNotice failure={failure} />
       {cart.lines.map(line => (
         <CartLine
           key={line.listingId}

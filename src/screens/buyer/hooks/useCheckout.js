@@ -127,7 +127,11 @@ export const useCheckout = onPaid => {
       setFailure(null);
       setIsSheetOpen(true);
     },
-    closeSheet: () => setIsSheetOpen(false),
+    closeSheet: () => {
+      setIsSheetOpen(false);
+      // The cart may change now, and the bank's page is for the current total.
+      setAuthenticationUrl(null);
+    },
     payByCard: card => runStep(() => chargeCard(card)),
     reopenAuthentication: () => openAuthentication(authenticationUrl),
     checkAuthentication: () => syncPayment({ code: 'authenticationPending' }),

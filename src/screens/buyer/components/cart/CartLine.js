@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useGetListingQuery } from '../../../../api';
-import { AppText, Button, Card, Photo, Stepper } from '../../../../components';
-import { useFormatters } from '../../../../hooks/useFormatters';
+import { Button, Card, Stepper } from '../../../../components';
+import LineItem from '../../../../components/orders/LineItem';
 import { useRefetchOnFocus } from '../../../../hooks/useRefetchOnFocus';
 import { lineRemoved, quantityChanged } from '../../../../redux/cartSlice';
 import { spacing } from '../../../../theme';
@@ -13,7 +13,6 @@ import CartLineNotices from './CartLineNotices';
 
 const CartLine = ({ line, currency, now }) => {
   const { t } = useTranslation('checkout');
-  const { formatMoney } = useFormatters();
   const dispatch = useDispatch();
   const { listingId, title } = line;
   const problem = getLineProblem(line, now);
@@ -25,18 +24,11 @@ const CartLine = ({ line, currency, now }) => {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <Photo uri={line.photoUrl} style={styles.photo} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="secondary" color="mutedText">
-            {line.quantity} × {formatMoney(line.priceCents, currency)}
-          </AppText>
-        </View>
-        <AppText variant="cardTitle">
-          {formatMoney(line.quantity * line.priceCents, currency)}
-        </AppText>
-      </View>
+      <LineItem
+        item={line}
+        unitPriceCents={line.priceCents}
+        currency={currency}
+      />
       <CartLineNotices
         line={line}
         problem={problem}
@@ -67,9 +59,6 @@ const CartLine = ({ line, currency, now }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  photo: { width: 56, height: 56 },
-  texts: { flex: 1 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

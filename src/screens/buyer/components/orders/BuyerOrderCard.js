@@ -31,13 +31,20 @@ const BuyerOrderCard = ({ order }) => {
           <AppText variant="cardTitle" numberOfLines={2}>
             {store.name}
           </AppText>
-          <AppText variant="secondary" color="mutedText" numberOfLines={2}>
-            {items.map(item => `${item.quantity} × ${item.title}`).join(', ')}
-          </AppText>
+          <View style={styles.row}>
+            <AppText
+              variant="secondary"
+              color="mutedText"
+              numberOfLines={2}
+              style={styles.texts}
+            >
+              {items.map(item => `${item.quantity} × ${item.title}`).join(', ')}
+            </AppText>
+            <AppText variant="cardTitle" color="primary">
+              {formatMoney(order.totalCents, order.currency)}
+            </AppText>
+          </View>
         </View>
-        <AppText variant="cardTitle" color="primary">
-          {formatMoney(order.totalCents, order.currency)}
-        </AppText>
       </View>
       {items.some(item => item.addedAllergens.length > 0) && (
         <Tag

@@ -52,7 +52,9 @@ const PaymentSheet = ({ cart, checkout, now }) => {
       >
         <InfoRow
           icon="clock-outline"
-          title={formatPickupWindow(pickupWindow, store.timeZone)}
+          title={t('payment.pickupWindow', {
+            window: formatPickupWindow(pickupWindow, store.timeZone),
+          })}
           subtitle={`${store.name}, ${store.address}`}
         />
         {remainingMs < CLOSING_WARNING_MS && (

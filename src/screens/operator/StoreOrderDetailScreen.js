@@ -1,3 +1,107 @@
-const StoreOrderDetailScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, InfoRow, MenuRow, QueryState, Screen } from '../../components';
+import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
+import OrderFactsCard from '../../components/orders/OrderFactsCard';
+import OrderItemList from '../../components/orders/OrderItemList';
+import OrderTimeline from '../../components/orders/OrderTimeline';
+import RefundList from '../../components/orders/RefundList';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreOrder } from '../../hooks/useStoreOrder';
+import { getRefundedCents, isOrderOpen } from '../../utils/orderRefunds';
+import RejectOrderSheet from './components/orders/RejectOrderSheet';
+import StoreOrderActions from './components/orders/StoreOrderActions';
+import NetAmountRows from './components/sales/NetAmountRows';
+
+const getSettlement = order => {
+  const refundedCents = getRefundedCents(order);
+  return {
+    refundedCents,
+    feeCents: order.totalCents - refundedCents - order.netCents,
+    netCents: order.netCents,
+  };
+};
+
+const StoreOrderDetailScreen = ({ navigation, route }) => {
+  const { t } = useTranslation('storeOrders');
+  const { orderId } = route.params;
+  const isOnline = useIsOnline();
+  const orderQuery = useStoreOrder(orderId);
+  const [sheet, setSheet] = useState(null);
+  const order = orderQuery.data;
+  const closeSheet = () => setSheet(null);
+
+  const openScanner = () =>
+    navigation.popTo('Tabs', { screen: 'VerifyPickup', params: { orderId } });
+
+  return (
+    <Screen
+      title={
+        order
+          ? t('orderTitle', { number: order.number })
+          : t('detail.pendingTitle')
+      }
+      subtitle={order && t(`common:orderStatuses.${order.status}`)}
+      onRefresh={orderQuery.refetch}
+      footer={
+        order &&
+        isOrderOpen(order) && (
+          <StoreOrderActions
+            order={order}
+            onReject={() => setSheet('reject')}
+            onVerify={openScanner}
+          />
+        )
+      }
+    >
+      <QueryState query={orderQuery}>
+        {() => (
+          <>
+            <OrderTimeline order={order} />
+            <OrderFactsCard order={order}>
+              <InfoRow
+                icon="account-outline"
+                title={order.buyerName ?? t('detail.deletedCustomer')}
+                subtitle={t('detail.customer')}
+              />
+            </OrderFactsCard>
+            <OrderItemList order={order}>
+              <NetAmountRows
+                figures={getSettlement(order)}
+                currency={order.currency}
+              />
+            </OrderItemList>
+            <RefundList order={order} />
+            <Card>
+              {isOrderOpen(order) && (
+                <MenuRow
+                  icon="basket-remove-outline"
+                  title={t('missing.action')}
+                  subtitle={t('missing.actionHint')}
+                  disabled={!isOnline}
+                  onPress={() => setSheet('missingItems')}
+                />
+              )}
+              <MenuRow
+                icon="lifebuoy"
+                title={t('detail.getHelp')}
+                subtitle={t('detail.getHelpHint')}
+                onPress={() =>
+                  navigation.navigate('SupportThread', { orderId })
+                }
+              />
+            </Card>
+          </>
+        )}
+      </QueryState>
+      {sheet === 'reject' && (
+        <RejectOrderSheet order={order} onClose={closeSheet} />
+      )}
+      {sheet === 'missingItems' && (
+        <MissingItemsSheet order={order} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+};
 
 export default StoreOrderDetailScreen;

@@ -15,6 +15,7 @@ import EmptyOrders from './components/orders/EmptyOrders';
 import OrderListHeader from './components/orders/OrderListHeader';
 import RejectOrderSheet from './components/orders/RejectOrderSheet';
 import StoreOrderCard from './components/orders/StoreOrderCard';
+import StoreStatusNotice from './components/store/StoreStatusNotice';
 
 const GROUPS = ['new', 'confirmed', 'ready', 'done'];
 
@@ -62,7 +63,12 @@ const StoreOrdersScreen = ({ navigation }) => {
         query={ordersQuery}
         renderItem={renderOrder}
         onRefresh={countsQuery.refetch}
-        header={<OrderListHeader group={group} query={ordersQuery} />}
+        header={
+          <>
+            <StoreStatusNotice />
+            <OrderListHeader group={group} query={ordersQuery} />
+          </>
+        }
         skeleton={<SkeletonList variant="card" />}
         empty={<EmptyOrders group={group} onGroupChange={setGroup} />}
       />

@@ -1,3 +1,98 @@
-const SupportOrderScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetSupportOrderQuery } from '../../api';
+import {
+  Button,
+  Card,
+  InfoRow,
+  MenuRow,
+  QueryState,
+  Screen,
+} from '../../components';
+import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
+import OrderFactsCard from '../../components/orders/OrderFactsCard';
+import OrderItemList from '../../components/orders/OrderItemList';
+import OrderTimeline from '../../components/orders/OrderTimeline';
+import RefundList from '../../components/orders/RefundList';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { getRefundableCents, isOrderSold } from '../../utils/orderRefunds';
+import RefundOrderSheet from './components/orders/RefundOrderSheet';
+
+const SupportOrderScreen = ({ route }) => {
+  const { t } = useTranslation('storeOrders');
+  const isOnline = useIsOnline();
+  const orderQuery = useGetSupportOrderQuery(route.params.orderId);
+  useRefetchOnFocus(orderQuery);
+  const [sheet, setSheet] = useState(null);
+  const order = orderQuery.currentData;
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <Screen
+      title={
+        order
+          ? t('orderTitle', { number: order.number })
+          : t('detail.pendingTitle')
+      }
+      subtitle={order && t(`common:orderStatuses.${order.status}`)}
+      onRefresh={orderQuery.refetch}
+      footer={
+        order &&
+        getRefundableCents(order) > 0 && (
+          <Button
+            title={
+              isOrderSold(order) ? t('refund.action') : t('refund.retryAction')
+            }
+            icon="cash-refund"
+            disabled={!isOnline}
+            onPress={() => setSheet('refund')}
+          />
+        )
+      }
+    >
+      <QueryState query={orderQuery}>
+        {({ buyer, store }) => (
+          <>
+            <OrderTimeline order={order} />
+            <OrderFactsCard order={order}>
+              <InfoRow
+                icon="account-outline"
+                title={buyer?.displayName ?? t('detail.deletedCustomer')}
+                subtitle={buyer?.email}
+              />
+              <InfoRow
+                icon="storefront-outline"
+                title={store.name}
+                subtitle={[store.address, store.phone]
+                  .filter(Boolean)
+                  .join('\n')}
+              />
+            </OrderFactsCard>
+            <OrderItemList order={order} />
+            <RefundList order={order} />
+            {isOrderSold(order) && (
+              <Card>
+                <MenuRow
+                  icon="basket-remove-outline"
+                  title={t('missing.action')}
+                  subtitle={t('missing.actionHint')}
+                  disabled={!isOnline}
+                  onPress={() => setSheet('missingItems')}
+                />
+              </Card>
+            )}
+          </>
+        )}
+      </QueryState>
+      {sheet === 'refund' && (
+        <RefundOrderSheet order={order} onClose={closeSheet} />
+      )}
+      {sheet === 'missingItems' && (
+        <MissingItemsSheet order={order} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+};
 
 export default SupportOrderScreen;

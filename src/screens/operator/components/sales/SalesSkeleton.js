@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Skeleton } from '../../../../components';
+import { radii, spacing } from '../../../../theme';
+
+const SalesSkeleton = () => {
+  const { t } = useTranslation('common');
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={styles.grid}
+    >
+      {Array.from({ length: 4 }, (_, index) => (
+        <Card key={index} style={styles.tile}>
+          <Skeleton width="70%" />
+          <Skeleton width="50%" height={24} />
+        </Card>
+      ))}
+      <Card style={styles.chart}>
+        <Skeleton width="55%" height={16} />
+        <Skeleton height={180} radius={radii.field} />
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexBasis: '40%', flexGrow: 1 },
+  chart: { width: '100%' },
+});
+
+export default SalesSkeleton;

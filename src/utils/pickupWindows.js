@@ -2,7 +2,7 @@ import { addDays, MINUTE_MS, toInstant, toWallTime } from './wallTime';
 
 /** @typedef {{pickupStart: string, pickupEnd: string}} PickupWindow */
 
-const MIN_LEAD_MINUTES = 15;
+export const MIN_LEAD_MINUTES = 15;
 // A prefilled window must stay valid while the operator completes the form.
 const EDITING_MINUTES = 10;
 const START_STEP_MS = 15 * MINUTE_MS;

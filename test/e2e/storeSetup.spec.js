@@ -19,7 +19,7 @@ const fillStoreDetails = async page => {
   await fillFields(page, {
     'Store name': 'Crumb & Co',
     Phone: '(415) 555-0142',
-    Address: '1420 Haight Street, 94117',
+    Address: '1420 Haight Street, San Francisco 94117',
   });
   await page.getByRole('radio', { name: 'Bakery' }).click();
   await page.getByRole('button', { name: 'Find on the map' }).click();

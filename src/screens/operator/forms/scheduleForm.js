@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MIN_LEAD_MINUTES } from '../../../utils/pickupWindows';
 import {
   createFormSchema,
   findEndTimeError,
@@ -9,7 +10,6 @@ import { toWindowValues } from './windowForm';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-const MIN_LEAD_MINUTES = 15;
 const DEFAULT_LEAD_HOURS = 3;
 
 const getMinuteOfDay = time => {

@@ -1,24 +1,20 @@
 import { useFormikContext } from 'formik';
-import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card } from '../../../../components';
-import { FormScrollContext } from '../../../../components/form/FormScreen';
 import { spacing } from '../../../../theme';
+import { useScrollIntoView } from './useScrollIntoView';
 
 /** Scrolls into view after a submission whose first error is in `fieldNames`. */
 const FormSection = ({ title, fieldNames, children }) => {
   const { values, errors, submitCount, isSubmitting } = useFormikContext();
-  const scrollRef = useContext(FormScrollContext);
-  const sectionRef = useRef(null);
+  const { viewRef, scrollIntoView } = useScrollIntoView();
 
   const revealError = useEffectEvent(() => {
     const firstInvalidName = Object.keys(values).find(name => errors[name]);
     if (fieldNames.includes(firstInvalidName)) {
-      sectionRef.current.measureLayout(
-        scrollRef.current.getInnerViewRef(),
-        (_x, y) => scrollRef.current?.scrollTo({ y: y - spacing.md }),
-      );
+      scrollIntoView();
     }
   });
 
@@ -29,7 +25,7 @@ const FormSection = ({ title, fieldNames, children }) => {
   }, [submitCount, isSubmitting]);
 
   return (
-    <Card ref={sectionRef} style={styles.section}>
+    <Card ref={viewRef} style={styles.section}>
       {title ? <AppText variant="sectionTitle">{title}</AppText> : null}
       {children}
     </Card>

@@ -4,7 +4,10 @@ import { AppText, Photo } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { CATEGORY_ICONS } from '../../../../utils/enums';
 
-/** A listing's thumbnail and title, with `children` below the title. */
+/**
+ * A listing's thumbnail and title, with `children` below the title.
+ * A photoSize of 0 omits the thumbnail.
+ */
 const ItemSummary = ({
   listing,
   subtitle,
@@ -14,11 +17,13 @@ const ItemSummary = ({
   children,
 }) => (
   <View style={[styles.row, style]}>
-    <Photo
-      uri={listing.cardPhotoUrl}
-      icon={CATEGORY_ICONS[listing.category]}
-      style={{ width: photoSize, height: photoSize }}
-    />
+    {photoSize > 0 && (
+      <Photo
+        uri={listing.cardPhotoUrl}
+        icon={CATEGORY_ICONS[listing.category]}
+        style={{ width: photoSize, height: photoSize }}
+      />
+    )}
     <View style={styles.details}>
       <View style={styles.titleRow}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>

@@ -9,14 +9,17 @@ import { spacing } from '../../../../theme';
 import { MAX_QUANTITY } from '../../forms/validation';
 import ItemSummary from './ItemSummary';
 
-const MIN_SUMMARY_WIDTH = 160;
+const PHOTO_SIZE = 48;
+// On a narrower screen, or with larger text, the title needs the photo's space.
+const MIN_WIDTH_FOR_PHOTO = 350;
 
 const RelistRow = ({ listing, quantity, isPastUseBy, onChange }) => {
   const { t } = useTranslation('storeListings');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { formatMoney } = useFormatters();
   const { formatAllergenSummary } = useFoodLabels();
+  const hasPhoto = width / fontScale >= MIN_WIDTH_FOR_PHOTO;
 
   const openCopy = () =>
     navigation.navigate('ListingEditor', {
@@ -25,46 +28,47 @@ const RelistRow = ({ listing, quantity, isPastUseBy, onChange }) => {
     });
 
   return (
-    <View style={styles.row}>
-      <ItemSummary
-        listing={listing}
-        subtitle={formatMoney(listing.priceCents, listing.currency)}
-        photoSize={48}
-        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+    <View style={styles.item}>
+      <View style={styles.row}>
+        <ItemSummary
+          listing={listing}
+          subtitle={formatMoney(listing.priceCents, listing.currency)}
+          photoSize={hasPhoto ? PHOTO_SIZE : 0}
+          style={styles.summary}
+        />
+        {isPastUseBy ? (
+          <Button
+            title={t('relist.updateDate')}
+            variant="secondary"
+            isCompact
+            onPress={openCopy}
+          />
+        ) : (
+          <Stepper
+            value={quantity}
+            min={0}
+            max={MAX_QUANTITY}
+            label={listing.title}
+            onChange={onChange}
+          />
+        )}
+      </View>
+      <AppText
+        variant="caption"
+        color={isPastUseBy ? 'error' : 'mutedText'}
+        style={hasPhoto && styles.indented}
       >
-        <AppText variant="caption" color={isPastUseBy ? 'error' : 'mutedText'}>
-          {isPastUseBy ? t('relist.pastUseBy') : formatAllergenSummary(listing)}
-        </AppText>
-      </ItemSummary>
-      {isPastUseBy ? (
-        <Button
-          title={t('relist.updateDate')}
-          variant="secondary"
-          isCompact
-          onPress={openCopy}
-        />
-      ) : (
-        <Stepper
-          value={quantity}
-          min={0}
-          max={MAX_QUANTITY}
-          label={listing.title}
-          onChange={onChange}
-        />
-      )}
+        {isPastUseBy ? t('relist.pastUseBy') : formatAllergenSummary(listing)}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  item: { gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1 },
+  indented: { marginLeft: PHOTO_SIZE + spacing.md },
 });
 
 export default RelistRow;

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -16,6 +17,7 @@ import { usePlaceSearch } from '../../../../components/location/usePlaceSearch';
 import PinMap from '../../../../components/map/PinMap';
 import { isAddressLocated, MAX_ADDRESS_LENGTH } from '../../forms/storeForm';
 import { useStorePin } from '../../hooks/useStorePin';
+import { useScrollIntoView } from '../form/useScrollIntoView';
 
 const AddressFields = () => {
   const { t } = useTranslation('storeSetup');
@@ -24,7 +26,17 @@ const AddressFields = () => {
   const { suggestPin, movePin, relocatePin } = useStorePin();
   const search = usePlaceSearch(suggestPin);
   const { requestPosition, failure } = useCurrentPosition();
+  const { viewRef, scrollIntoView } = useScrollIntoView();
   const isLocated = isAddressLocated(values);
+  const needsChoice = isLocated
+    ? !values.isPinConfirmed
+    : Boolean(search.candidates);
+
+  useEffect(() => {
+    if (needsChoice) {
+      scrollIntoView();
+    }
+  }, [needsChoice, scrollIntoView]);
 
   const findAddress = () => {
     Keyboard.dismiss();
@@ -60,8 +72,16 @@ const AddressFields = () => {
       />
     );
 
+  // The notice changes height, so above the map it would move it during a tap.
   const renderMap = () => (
     <>
+      <PinMap
+        point={values.point}
+        address={values.locatedAddress}
+        isInteractive
+        onPress={movePin}
+        style={styles.map}
+      />
       {values.isPinConfirmed ? (
         <Notice tone="success" message={t('address.pinConfirmed')} />
       ) : (
@@ -73,31 +93,26 @@ const AddressFields = () => {
           onActionPress={() => movePin(values.point)}
         />
       )}
-      <PinMap
-        point={values.point}
-        address={values.locatedAddress}
-        isInteractive
-        onPress={movePin}
-        style={styles.map}
-      />
     </>
   );
 
   return (
     <>
-      <FormField
-        name="address"
-        label={t('address.label')}
-        hint={t('address.hint')}
-        icon="map-marker-outline"
-        maxLength={MAX_ADDRESS_LENGTH}
-        autoCapitalize="words"
-        autoComplete="street-address"
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={search.changeText}
-        onSubmitEditing={findAddress}
-      />
+      <View ref={viewRef} collapsable={false}>
+        <FormField
+          name="address"
+          label={t('address.label')}
+          hint={t('address.hint')}
+          icon="map-marker-outline"
+          maxLength={MAX_ADDRESS_LENGTH}
+          autoCapitalize="words"
+          autoComplete="street-address"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onChangeText={search.changeText}
+          onSubmitEditing={findAddress}
+        />
+      </View>
       <FieldFrame error={(!isLocated && search.errorMessage) || pointError}>
         {isLocated ? renderMap() : renderSearch()}
       </FieldFrame>

@@ -10,6 +10,7 @@ from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, SessionTransaction, mapped_column
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+IS_COMMITTED_KEY = "is_committed"
 
 
 def get_current_time() -> datetime:
@@ -56,19 +57,22 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Call `callback` once the current transaction commits; a rollback discards it.
 
-    `callback` runs with no row lock held and must not use this session.
+    `callback` runs with no row lock or connection held, and must not use this session.
     """
     db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
 @event.listens_for(Session, "after_commit")
-def run_commit_callbacks(session: Session) -> None:
+def mark_committed(session: Session) -> None:
     if not session.in_nested_transaction():
-        for callback in session.info.pop(AFTER_COMMIT_KEY, []):
-            callback()
+        session.info[IS_COMMITTED_KEY] = True
 
 
+# after_commit fires before the connection is released, so a slow Redis would exhaust the pool.
 @event.listens_for(Session, "after_transaction_end")
-def discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+def run_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
-        session.info.pop(AFTER_COMMIT_KEY, None)
+        callbacks = session.info.pop(AFTER_COMMIT_KEY, [])
+        if session.info.pop(IS_COMMITTED_KEY, False):
+            for callback in callbacks:
+                callback()

@@ -36,3 +36,13 @@ def test_releasing_a_savepoint_does_not_run_callback() -> None:
     db.session.begin_nested().commit()
 
     callback.assert_not_called()
+
+
+def test_callback_runs_after_the_connection_is_released() -> None:
+    connection = db.session.connection()
+    closed_states = []
+    run_after_commit(lambda: closed_states.append(connection.closed))
+
+    db.session.commit()
+
+    assert closed_states == [True]

@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import make_msgid, parseaddr
+from email.utils import parseaddr
 from http import HTTPStatus
 from importlib.resources import files
+from uuid import UUID, uuid4
 
 from flask import Response
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
@@ -55,8 +56,12 @@ class Content:
     unsubscribe_url: str | None = None
 
 
-def build_email(recipient: str, language: str, content: Content) -> EmailMessage:
+def build_email(
+    recipient: str, language: str, content: Content, message_id: UUID | None = None
+) -> EmailMessage:
+    """Build an email. Give its retries one `message_id`, so that mailboxes can drop duplicates."""
     sender = get_config().email_from
+    sender_domain = parseaddr(sender)[1].rpartition("@")[2]
     message = EmailMessage(policy=SMTP.clone(cte_type="7bit"))
     message.set_content(render_layout("layout.txt", language, content))
     html = render_layout("layout.html", language, content, f"cid:{MASCOT_CONTENT_ID}")
@@ -68,7 +73,7 @@ def build_email(recipient: str, language: str, content: Content) -> EmailMessage
     message["To"] = recipient
     message["Subject"] = escape_header_text(content.title)
     message["Date"] = get_current_time()
-    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message["Message-ID"] = f"<{(message_id or uuid4()).hex}@{sender_domain}>"
     message["Auto-Submitted"] = "auto-generated"
     if content.unsubscribe_url:
         message["List-Unsubscribe"] = f"<{content.unsubscribe_url}>"

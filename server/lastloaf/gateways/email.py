@@ -28,6 +28,15 @@ class SmtpSecurity(StrEnum):
     NONE = "none"
 
 
+def is_invalid_recipient_reply(reply_code: int, reply_text: bytes) -> bool:
+    """Return whether a reply to RCPT TO refuses the address itself, so that no retry can succeed.
+
+    530 and the enhanced codes 5.7.x, such as "relay access denied", refuse this client for every
+    recipient until its configuration is fixed. 552 is a full mailbox.
+    """
+    return reply_code >= 500 and reply_code not in (530, 552) and not reply_text.startswith(b"5.7.")
+
+
 @dataclass(frozen=True)
 class SmtpEmailGateway:
     host: str
@@ -46,9 +55,8 @@ class SmtpEmailGateway:
         try:
             self._transmit_message(message)
         except smtplib.SMTPRecipientsRefused as error:
-            reply_code = min(code for code, _ in error.recipients.values())
-            # 530 asks for authentication, which is a configuration fault, not the recipient's.
-            is_permanent = reply_code >= 500 and reply_code != 530
+            reply_code, reply_text = min(error.recipients.values())
+            is_permanent = is_invalid_recipient_reply(reply_code, reply_text)
             error_type = EmailRejectedError if is_permanent else EmailUnavailableError
             raise error_type(f"SMTP server refused the recipient with {reply_code=}") from None
         except smtplib.SMTPResponseException as error:

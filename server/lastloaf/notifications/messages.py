@@ -55,7 +55,7 @@ def build_notification_email(notification: Notification, user: User) -> EmailMes
         details=format_order_details(notification.data, language),
         unsubscribe_url=build_unsubscribe_url(user) if is_alert else None,
     )
-    return build_email(user.email, language, content)
+    return build_email(user.email, language, content, notification.id)
 
 
 def get_text_variant(notification: Notification) -> str:

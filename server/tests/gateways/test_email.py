@@ -20,8 +20,9 @@ def send_message(**settings):
     SmtpEmailGateway("smtp.example.com", 587, **settings).send(EmailMessage())
 
 
-def build_recipient_error(reply_code):
-    return smtplib.SMTPRecipientsRefused({RECIPIENT: (reply_code, RECIPIENT.encode())})
+def build_recipient_error(reply_code, enhanced_code="5.1.1"):
+    reply_text = f"{enhanced_code} <{RECIPIENT}>".encode()
+    return smtplib.SMTPRecipientsRefused({RECIPIENT: (reply_code, reply_text)})
 
 
 def test_connection_has_a_timeout(smtp_class):
@@ -70,6 +71,8 @@ def test_failed_quit_is_not_a_failed_delivery(smtp_class):
         (build_recipient_error(550), EmailRejectedError),
         (build_recipient_error(450), EmailUnavailableError),
         (build_recipient_error(530), EmailUnavailableError),
+        (build_recipient_error(552, "5.2.2"), EmailUnavailableError),
+        (build_recipient_error(554, "5.7.1"), EmailUnavailableError),
         (smtplib.SMTPDataError(554, RECIPIENT.encode()), EmailUnavailableError),
         (smtplib.SMTPServerDisconnected(), EmailUnavailableError),
         (TimeoutError(), EmailUnavailableError),

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from lastloaf.database import db, get_current_time
 from lastloaf.gateways.email import EmailRejectedError
 from lastloaf.gateways.push import PushUnavailableError
+from lastloaf.notifications.messages import build_notification_email
 from lastloaf.notifications.models import Notification, NotificationKind, NotificationStatus
 from lastloaf.notifications.outbox import add_notification, add_notifications
 from lastloaf.notifications.tasks import deliver_notifications, resend_notifications
@@ -189,3 +190,12 @@ def test_concurrent_workers_send_once(count_messages):
         list(executor.map(deliver_notifications, [notification_id] * 8))
 
     assert count_messages()["email"] == 1
+
+
+def test_repeated_email_keeps_its_message_id(gateways):
+    user = create_user()
+    notification = create_notification(user)
+
+    repeated_email = build_notification_email(notification, user)
+
+    assert repeated_email["Message-ID"] == gateways.email.messages[0]["Message-ID"]

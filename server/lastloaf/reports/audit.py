@@ -3,9 +3,11 @@
 from collections.abc import Iterator
 from datetime import datetime
 
-from sqlalchemy import case, func, or_, select
+from sqlalchemy import and_, case, func, or_, select
 
 from lastloaf.database import db
+from lastloaf.follows.models import OfferAlert
+from lastloaf.gateways.payment import RefundStatus
 from lastloaf.listings.models import Listing
 from lastloaf.notifications.models import Notification
 from lastloaf.orders.deadlines import DEADLINES, find_due_order_ids
@@ -46,9 +48,13 @@ def audit_deadlines(cutoff: datetime) -> Iterator[str]:
 def audit_outbox(cutoff: datetime) -> Iterator[str]:
     """Report the undelivered rows that were written before `cutoff`."""
     # A refund that the processor has accepted may stay pending for days, and is only polled.
-    is_refund_stalled = or_(Refund.processor_refund_id.is_(None), Refund.next_attempt_at <= cutoff)
+    is_refund_stalled = and_(
+        Refund.status == RefundStatus.PENDING,
+        or_(Refund.processor_refund_id.is_(None), Refund.next_attempt_at <= cutoff),
+    )
     for model, conditions in (
         (Notification, []),
+        (OfferAlert, []),
         (IntentCancellation, []),
         (Refund, [is_refund_stalled]),
     ):

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from lastloaf.database import db, get_current_time
+from lastloaf.follows.models import OfferAlert
 from lastloaf.gateways.payment import RefundStatus
 from lastloaf.notifications.models import Notification
 from lastloaf.orders.models import OrderStatus
@@ -165,3 +166,15 @@ def test_undelivered_notification_is_reported(run_audit):
     )
 
     assert "notifications row" in run_audit("--grace-minutes", "0").output
+
+
+def test_undelivered_offer_alert_is_reported(run_audit):
+    db.session.add(OfferAlert(listing_id=create_listing().id, reason="newOffer"))
+
+    assert "offer_alerts row" in run_audit("--grace-minutes", "0").output
+
+
+def test_succeeded_refund_whose_poll_is_due_is_not_reported(run_audit):
+    create_order_in_status("rejected").refunds[0].next_attempt_at = get_current_time()
+
+    assert run_audit("--grace-minutes", "0").exit_code == 0

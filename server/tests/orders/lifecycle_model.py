@@ -1,0 +1,96 @@
+"""The order rules for one listing, restated without any of the server's code."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+
+PRICE_CENTS = 400
+PAYMENT_TIMEOUT_MINUTES = 15
+# The listing factory's pickup window ends after 3 hours, and the grace period is 2 more.
+PICKUP_DEADLINE_MINUTES = 300
+SALE_END_MINUTES = 180
+
+OPEN_STATUSES = {"paid", "confirmed", "ready"}
+TRANSITIONS = {
+    "confirm": ({"paid"}, "confirmed"),
+    "markReady": ({"confirmed"}, "ready"),
+    "verify": ({"confirmed", "ready"}, "completed"),
+    "cancel": ({"pendingPayment", "paid"}, "cancelled"),
+    "reject": ({"paid"}, "rejected"),
+    "refund": (OPEN_STATUSES | {"completed", "noShow"}, "refunded"),
+}
+STATUSES_AFTER_PICKUP_DEADLINE = {"paid": "refunded", "confirmed": "refunded", "ready": "noShow"}
+
+
+@dataclass
+class OrderModel:
+    quantity: int
+    status: str = "pendingPayment"
+    is_charged: bool = False
+    is_declined: bool = False
+    missing_quantity: int = 0
+
+    @property
+    def refunded_cents(self) -> int:
+        is_void = self.status in {"cancelled", "rejected", "refunded"}
+        refunded_quantity = self.quantity if is_void and self.is_charged else self.missing_quantity
+        return refunded_quantity * PRICE_CENTS
+
+
+@dataclass
+class LifecycleModel:
+    quantity_left: int
+    elapsed_minutes: int = 0
+    orders: list[OrderModel] = field(default_factory=list)
+
+    def add_order(self, quantity: int) -> None:
+        self.orders.append(OrderModel(quantity))
+
+    def charge(self, index: int) -> None:
+        # Any other status means that the intent has succeeded or was cancelled.
+        if self.orders[index].status == "pendingPayment":
+            self.orders[index].is_charged = True
+
+    def decline(self, index: int) -> None:
+        self.orders[index].is_declined = True
+
+    def sync_payment(self, index: int) -> None:
+        order = self.orders[index]
+        if order.status != "pendingPayment":
+            return
+        is_in_stock = self.quantity_left >= order.quantity
+        if order.is_charged and is_in_stock and self.elapsed_minutes < SALE_END_MINUTES:
+            order.status = "paid"
+            self.quantity_left -= order.quantity
+        elif order.is_charged or order.is_declined:
+            order.status = "cancelled"
+
+    def apply_action(self, index: int, action: str) -> bool:
+        """Apply `action` if the order's status allows it, and return whether it did."""
+        order = self.orders[index]
+        source_statuses, target_status = TRANSITIONS[action]
+        if order.status not in source_statuses:
+            return False
+        if (action, order.status) == ("cancel", "paid"):
+            self.quantity_left += order.quantity - order.missing_quantity
+        order.status = target_status
+        return True
+
+    def report_missing_unit(self, index: int) -> bool:
+        order = self.orders[index]
+        if order.status not in OPEN_STATUSES:
+            return False
+        order.missing_quantity += 1
+        if order.missing_quantity == order.quantity:
+            order.status = "refunded"
+        return True
+
+    def advance_clock(self, minutes: int, order_indexes: Iterable[int]) -> None:
+        self.elapsed_minutes += minutes
+        for index in order_indexes:
+            order = self.orders[index]
+            if self.elapsed_minutes >= PAYMENT_TIMEOUT_MINUTES:
+                self.sync_payment(index)
+                if order.status == "pendingPayment":
+                    order.status = "cancelled"
+            if self.elapsed_minutes >= PICKUP_DEADLINE_MINUTES:
+                order.status = STATUSES_AFTER_PICKUP_DEADLINE.get(order.status, order.status)

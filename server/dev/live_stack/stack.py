@@ -66,9 +66,6 @@ class LiveStack:
             "gunicorn",
             f"--bind={HOST}:{api_port}",
             f"--workers={api_worker_count}",
-            "--worker-class=gevent",
-            "--worker-connections=4000",
-            "lastloaf.wsgi:app",
         ]
         sandbox_command = [
             "dev.sandbox",

@@ -1,0 +1,1 @@
+"""Place orders while every dependency fails in turn, then count what was lost."""

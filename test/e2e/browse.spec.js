@@ -1,5 +1,6 @@
 import { expect, offsetPoint, test } from './support';
 import { getOfferCards, goBack, openPickupWindow } from './support/browse';
+import { waitForPushConnection } from './support/push';
 
 test('search finds an offer regardless of case and accents', async ({
   api,
@@ -82,24 +83,7 @@ test('a follower is alerted to a new offer and opens it', async ({
   const buyer = await api.createBuyer();
   await api.put(buyer, `/stores/${store.id}/follow`);
   const page = await openApp(buyer, { permissions: ['notifications'] });
-  await expect(page.getByText('Not a crumb nearby')).toBeVisible();
-  // The app restarts so that both waits begin before its requests do.
-  await page.goto('about:blank');
-  const deviceRegistration = page.waitForResponse(
-    response =>
-      response.request().method() === 'PUT' &&
-      response.url().includes('/devices/'),
-  );
-  const socketConnection = page
-    .waitForEvent('websocket', socket => socket.url().includes('socket.io'))
-    .then(socket =>
-      // 40 is Socket.IO's CONNECT packet.
-      socket.waitForEvent('framereceived', ({ payload }) =>
-        payload.startsWith('40'),
-      ),
-    );
-  await page.goto('/app/');
-  await Promise.all([deviceRegistration, socketConnection]);
+  await waitForPushConnection(page);
 
   await api.createListing(store, { title: 'Apple pie' });
   await page

@@ -10,6 +10,8 @@ const waitForSocketConnection = async page => {
 /** Restarts the app, and resolves once its device is registered and connected. */
 export const waitForPushConnection = async page => {
   await page.getByRole('heading').first().waitFor();
+  // Unloading first keeps the waits from matching the previous start's requests.
+  await page.goto('about:blank');
   await Promise.all([
     waitForSocketConnection(page),
     page.waitForResponse(
@@ -17,7 +19,7 @@ export const waitForPushConnection = async page => {
         response.request().method() === 'PUT' &&
         response.url().includes('/devices/'),
     ),
-    page.reload(),
+    page.goto('/app/'),
   ]);
 };
 

@@ -47,7 +47,7 @@ test('asks before discarding an unsaved selection', async () => {
   const { navigationRef } = await renderWithMilkExcluded();
   fireEvent.press(getChip('Eggs'));
 
-  act(() => navigationRef.goBack());
+  await act(async () => navigationRef.goBack());
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
-const OPEN_STATUSES = ['paid', 'confirmed', 'ready'];
-const SETTLED_STATUSES = ['completed', 'noShow'];
+import { isOrderOpen } from './orderProgress';
 
-export const isOrderOpen = order => OPEN_STATUSES.includes(order.status);
+const SETTLED_STATUSES = ['completed', 'noShow'];
 
 /** Whether the order was paid and has not been voided since. */
 export const isOrderSold = order =>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import { useOwnStore } from '../../hooks/useOwnStore';
@@ -18,7 +18,13 @@ const VerifyPickupScreen = ({ navigation, route }) => {
     orderId,
     onCollected: clearOrderId,
   });
-  const { collectedOrder, clearResult } = verification;
+  const { collectedOrder, error, clearResult } = verification;
+  const scrollRef = useRef(null);
+
+  // Results appear above the camera, which a small screen may have scrolled to.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [collectedOrder, error]);
 
   // A tab keeps its params and state, but the next visit is for another customer.
   useEffect(
@@ -35,6 +41,7 @@ const VerifyPickupScreen = ({ navigation, route }) => {
       title={t('verify.title')}
       subtitle={store.name}
       offlineMessage={t('verify.offline')}
+      scrollRef={scrollRef}
       footer={<CodeEntry verification={verification} />}
     >
       {collectedOrder && (

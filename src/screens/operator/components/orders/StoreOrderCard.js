@@ -5,7 +5,7 @@ import { Card, OrderStatusTag, Touchable } from '../../../../components';
 import OrderSummary from '../../../../components/orders/OrderSummary';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { isOrderOpen } from '../../../../utils/orderRefunds';
+import { isOrderOpen } from '../../../../utils/orderProgress';
 import PickupWindowTag from './PickupWindowTag';
 import StoreOrderActions from './StoreOrderActions';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Button, TextField } from '../../../../components';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button, FieldFrame, TextField } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { fonts } from '../../../../theme';
+import { fonts, sizes, spacing } from '../../../../theme';
 
 const CODE_LENGTH = 6;
 const SEPARATORS = /[\s-]/g;
@@ -46,33 +46,39 @@ const CodeEntry = ({ verification }) => {
   };
 
   return (
-    <>
-      <TextField
-        label={t('verify.codeLabel')}
-        placeholder={t('verify.codePlaceholder')}
-        icon="keyboard-outline"
-        value={text}
-        error={getFieldError()}
-        editable={isOnline}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onChangeText={changeText}
-        onSubmitEditing={submitCode}
-        inputStyle={text ? styles.code : undefined}
-      />
-      <Button
-        title={t('verify.submit')}
-        disabled={!isOnline}
-        isLoading={verification.isVerifying}
-        onPress={submitCode}
-      />
-    </>
+    <FieldFrame label={t('verify.codeLabel')}>
+      <View style={styles.row}>
+        <TextField
+          aria-label={t('verify.codeLabel')}
+          style={styles.field}
+          placeholder={t('verify.codePlaceholder')}
+          value={text}
+          error={getFieldError()}
+          editable={isOnline}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onChangeText={changeText}
+          onSubmitEditing={submitCode}
+          inputStyle={text ? styles.code : undefined}
+        />
+        <Button
+          title={t('verify.submit')}
+          disabled={!isOnline}
+          isLoading={verification.isVerifying}
+          onPress={submitCode}
+          style={styles.button}
+        />
+      </View>
+    </FieldFrame>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  field: { flex: 1 },
+  button: { minWidth: 104, minHeight: sizes.field },
   code: { fontFamily: fonts.extraBold, fontSize: 20, letterSpacing: 4 },
 });
 

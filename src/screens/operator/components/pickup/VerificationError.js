@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../../components';
 import { useOrderErrorMessage } from '../../../../components/orders/useOrderErrorMessage';
@@ -5,6 +6,7 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 
 const VerificationError = ({ verification }) => {
   const { t } = useTranslation('storeOrders');
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const getErrorMessage = useOrderErrorMessage();
   const { error, isTypedCodeWrong, confirmAndVerify } = verification;
@@ -12,7 +14,7 @@ const VerificationError = ({ verification }) => {
   if (!error || isTypedCodeWrong) {
     return null;
   }
-  const number = error.details?.number;
+  const { number, orderId } = error.details ?? {};
 
   switch (error.code) {
     case 'orderNotConfirmed':
@@ -36,6 +38,10 @@ const VerificationError = ({ verification }) => {
         <Notice
           title={t('verify.alreadyCollected.title', { number })}
           message={t('verify.alreadyCollected.message')}
+          actionTitle={t('verify.alreadyCollected.action')}
+          onActionPress={() =>
+            navigation.navigate('StoreOrderDetail', { orderId })
+          }
         />
       );
     case 'invalidTransition':

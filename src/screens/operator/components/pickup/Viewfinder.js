@@ -43,7 +43,7 @@ const Viewfinder = ({ hasPermission, isVerifying, ...scannerProps }) => {
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 200,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: fixedColors.black,

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon } from '../../../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Card } from '../../../../components';
 import { LIMITED_FONT_SCALE, spacing, useTheme } from '../../../../theme';
 import { useMetricFormatter } from '../../hooks/useMetricFormatter';
 
-const METRIC_ICONS = {
-  netCents: 'cash-multiple',
-  collectedItemCount: 'sprout-outline',
-  sellThroughPercent: 'chart-donut',
-  noShowCount: 'account-clock-outline',
-};
+const METRICS = [
+  'netCents',
+  'collectedItemCount',
+  'sellThroughPercent',
+  'noShowCount',
+];
+const MIN_TILE_WIDTH = 84;
 
 /** The period's totals. With `onChange`, they also select the charted metric. */
 const MetricTiles = ({ sales, value, onChange }) => {
   const { t } = useTranslation('sales');
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const formatMetric = useMetricFormatter(sales.currency);
   const selectedColors = {
     backgroundColor: colors.primaryContainer,
@@ -26,8 +28,10 @@ const MetricTiles = ({ sales, value, onChange }) => {
       {...(onChange && { role: 'radiogroup', 'aria-label': t('metricsLabel') })}
       style={styles.grid}
     >
-      {Object.entries(METRIC_ICONS).map(([metric, icon]) => {
+      {METRICS.map(metric => {
         const isSelected = Boolean(onChange) && metric === value;
+        const flexBasis =
+          metric === 'netCents' ? '100%' : MIN_TILE_WIDTH * fontScale;
         const labelColor = isSelected ? 'primary' : 'mutedText';
         return (
           <Card
@@ -38,14 +42,11 @@ const MetricTiles = ({ sales, value, onChange }) => {
               'aria-checked': isSelected,
               onPress: () => onChange(metric),
             })}
-            style={[styles.tile, isSelected && selectedColors]}
+            style={[styles.tile, { flexBasis }, isSelected && selectedColors]}
           >
-            <View style={styles.labelRow}>
-              <Icon name={icon} size={18} color={labelColor} />
-              <AppText variant="label" color={labelColor} style={styles.label}>
-                {t(`metrics.${metric}`)}
-              </AppText>
-            </View>
+            <AppText variant="label" color={labelColor}>
+              {t(`metrics.${metric}`)}
+            </AppText>
             <AppText
               variant="price"
               color="primary"
@@ -65,13 +66,11 @@ const MetricTiles = ({ sales, value, onChange }) => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xs,
+    padding: spacing.md,
   },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flex: 1 },
 });
 
 export default MetricTiles;

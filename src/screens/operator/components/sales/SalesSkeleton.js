@@ -14,12 +14,12 @@ const SalesSkeleton = () => {
       style={styles.grid}
     >
       {Array.from({ length: 4 }, (_, index) => (
-        <Card key={index} style={styles.tile}>
+        <Card key={index} style={index === 0 ? styles.fullWidth : styles.tile}>
           <Skeleton width="70%" />
           <Skeleton width="50%" height={24} />
         </Card>
       ))}
-      <Card style={styles.chart}>
+      <Card style={styles.fullWidth}>
         <Skeleton width="55%" height={16} />
         <Skeleton height={180} radius={radii.field} />
       </Card>
@@ -29,8 +29,8 @@ const SalesSkeleton = () => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexBasis: '40%', flexGrow: 1 },
-  chart: { width: '100%' },
+  tile: { flex: 1, minWidth: '25%' },
+  fullWidth: { width: '100%' },
 });
 
 export default SalesSkeleton;

@@ -9,6 +9,7 @@ from lastloaf.accounts import routes as account_routes
 from lastloaf.api import health
 from lastloaf.api.error_handlers import register_error_handlers
 from lastloaf.api.openapi import OPENAPI_SETTINGS, Api
+from lastloaf.api.request_bodies import BoundedRequest, JsonProvider
 from lastloaf.api.request_logging import init_request_logging
 from lastloaf.api.response_headers import init_response_headers
 from lastloaf.background import init_celery
@@ -69,6 +70,8 @@ BLUEPRINTS = [
 
 def create_app(config: Config, gateways: Gateways) -> Flask:
     app = Flask("lastloaf", static_folder=None)
+    app.request_class = BoundedRequest
+    app.json = JsonProvider(app)
     app.config.update(OPENAPI_SETTINGS, MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES)
     app.extensions.update(config=config, gateways=gateways)
 

@@ -37,4 +37,5 @@ def digest_request_email() -> str:
     """Return a digest, so that no email address is stored in Redis or logged."""
     body = request.get_json(silent=True)
     email = body.get("email") if isinstance(body, dict) else None
-    return sha256(normalize_email(str(email)).encode(errors="replace")).hexdigest()
+    normalized_email = normalize_email(email) if isinstance(email, str) else ""
+    return sha256(normalized_email.encode(errors="replace")).hexdigest()

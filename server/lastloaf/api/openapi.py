@@ -4,6 +4,7 @@ from typing import Any
 
 import flask_smorest
 
+from lastloaf.api.request_bodies import ArgumentsParser
 from lastloaf.api.schemas import ErrorSchema, convert_to_camel_case
 
 OPENAPI_SETTINGS = {
@@ -22,6 +23,8 @@ OPENAPI_SETTINGS = {
 
 
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
+    ARGUMENTS_PARSER = ArgumentsParser()
+
     def add_url_rule(
         self, rule: str, endpoint: str | None = None, view_func: Any = None, **options: Any
     ) -> None:

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from lastloaf.accounts.models import Role
 from lastloaf.extensions import limiter
 from tests.accounts.factories import build_auth_headers, create_user
 
@@ -58,6 +59,22 @@ def test_signed_in_limit_is_per_account(client):
     ]
 
     assert [response.status_code for response in responses] == [200] * 5 + [429, 200]
+
+
+@pytest.mark.parametrize(
+    ("path", "limit"),
+    [("/orders", 20), ("/photos", 60), (f"/stores/{uuid4()}/verify-pickup", 60)],
+    ids=["order", "upload", "verification"],
+)
+def test_costly_action_is_limited_before_its_body_is_validated(client, path, limit):
+    headers = build_auth_headers(create_user(roles=[Role.OPERATOR]))
+
+    responses = [
+        client.post(path, headers=headers, environ_base=generate_client_environ())
+        for _ in range(limit + 1)
+    ]
+
+    assert count_accepted(responses) == limit
 
 
 def test_refusal_names_the_limit(client):

@@ -1,6 +1,7 @@
 """Conversion of an uploaded image to the two stored JPEG sizes."""
 
 from io import BytesIO
+from math import ceil
 from typing import IO, NamedTuple
 
 from PIL import Image, ImageCms, ImageOps
@@ -12,6 +13,7 @@ MAX_PIXEL_COUNT = 64_000_000
 MAX_EDGE_PIXELS = 30_000
 FULL_EDGE_PIXELS = 1600
 FULL_QUALITY = 82
+STRIP_ROW_COUNT = 32
 MAX_CARD_BYTES = 40_000
 # (longest edge, JPEG quality), best first. The last one fits MAX_CARD_BYTES even for pure noise.
 CARD_ENCODINGS = ((720, 78), (640, 68), (560, 58), (480, 50), (360, 45), (240, 40))
@@ -47,13 +49,31 @@ def encode_image(file: IO[bytes]) -> EncodedImage:
 def _decode_image(file: IO[bytes]) -> Image.Image:
     image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
     _check_dimensions(*image.size)
-    if image.mode == "I;16":
-        # convert() clips 16-bit samples instead of scaling them.
-        image = image.point(lambda sample: sample / 256).convert("L")
-    if image.mode in ("1", "P") or "transparency" in image.info:
-        image = image.convert("RGBA")
-    image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS), reducing_gap=1.5)
+    # Only JPEG can decode at a fraction of its size; other formats ignore this.
+    factor = _get_reduction_factor(image)
+    image.draft(None, (ceil(image.width / factor), ceil(image.height / factor)))
+    image = _reduce_to_rgba(image)
+    image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS))
     return _convert_to_srgb(ImageOps.exif_transpose(image))
+
+
+def _get_reduction_factor(image: Image.Image) -> int:
+    return max(1, max(image.size) // FULL_EDGE_PIXELS)
+
+
+def _reduce_to_rgba(image: Image.Image) -> Image.Image:
+    """Shrink strip by strip, as converting or resizing a whole image copies it at full size."""
+    factor = _get_reduction_factor(image)
+    reduced_image = Image.new("RGBA", (ceil(image.width / factor), ceil(image.height / factor)))
+    strip_height = STRIP_ROW_COUNT * factor
+    for top in range(0, image.height, strip_height):
+        strip = image.crop((0, top, image.width, min(top + strip_height, image.height)))
+        if strip.mode == "I;16":
+            # convert() clips 16-bit samples instead of scaling them.
+            strip = strip.point(lambda sample: sample / 256).convert("L")
+        reduced_image.paste(strip.convert("RGBA").reduce(factor), (0, top // factor))
+    reduced_image.info = image.info
+    return reduced_image
 
 
 def _check_dimensions(width: int, height: int) -> None:
@@ -67,8 +87,7 @@ def _check_dimensions(width: int, height: int) -> None:
 def _convert_to_srgb(image: Image.Image) -> Image.Image:
     # Pasting onto a new image flattens transparency and leaves all metadata behind.
     flattened_image = Image.new("RGB", image.size, "white")
-    rgba_image = image.convert("RGBA")
-    flattened_image.paste(rgba_image, mask=rgba_image)
+    flattened_image.paste(image, mask=image)
     if icc_profile := image.info.get("icc_profile"):
         try:
             ImageCms.profileToProfile(

@@ -73,6 +73,12 @@ def test_full_size_is_limited_to_1600_pixels():
     assert open_full_size(content).size == (1600, 1200)
 
 
+def test_large_image_is_reduced_without_gaps():
+    content = build_image_bytes("PNG", Image.new("RGBA", (3301, 203), "black"))
+
+    assert open_full_size(content).convert("L").getextrema() == (0, 0)
+
+
 @pytest.mark.parametrize("edge_pixels", [240, 720])
 def test_card_of_pure_noise_fits_40_kb(edge_pixels):
     samples = bytes(Random(1).choices([0, 255], k=3 * edge_pixels**2))

@@ -26,7 +26,7 @@ from tests.databases import REDIS_URL, create_temporary_database
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.push import FakePushGateway
 
-pytest_plugins = ["tests.sandbox_fixtures"]
+pytest_plugins = ["tests.sandbox_fixtures", "tests.socket_fixtures"]
 
 GAZETTEER_TABLES = {"towns", "town_names", "postcodes", "countries"}
 GAZETTEER_EXTRACT_DIRECTORY = Path(__file__).parent / "geo" / "extract"

@@ -1,6 +1,7 @@
 """Socket.IO events that tell open screens to refetch. Each is sent after the next commit."""
 
 from collections.abc import Iterable, Mapping
+from enum import StrEnum
 from uuid import UUID
 
 from flask import current_app
@@ -8,29 +9,36 @@ from flask import current_app
 from lastloaf.database import run_after_commit
 
 
+class SocketEvent(StrEnum):
+    ORDER_UPDATE = "order:update"
+    STORE_UPDATE = "store:update"
+    THREAD_UPDATE = "thread:update"
+    PUSH = "push"
+
+
 def emit_order_update(
     order_id: UUID, store_id: UUID, status: str, user_ids: Iterable[UUID | None]
 ) -> None:
     payload = {"orderId": str(order_id), "storeId": str(store_id), "status": str(status)}
-    emit_after_commit("order:update", payload, user_ids)
+    emit_after_commit(SocketEvent.ORDER_UPDATE, payload, user_ids)
 
 
 def emit_store_update(store_id: UUID, owner_id: UUID | None) -> None:
-    emit_after_commit("store:update", {"storeId": str(store_id)}, [owner_id])
+    emit_after_commit(SocketEvent.STORE_UPDATE, {"storeId": str(store_id)}, [owner_id])
 
 
 def emit_thread_update(thread_id: UUID, user_ids: Iterable[UUID | None]) -> None:
-    emit_after_commit("thread:update", {"threadId": str(thread_id)}, user_ids)
+    emit_after_commit(SocketEvent.THREAD_UPDATE, {"threadId": str(thread_id)}, user_ids)
 
 
 def emit_after_commit(
-    event_name: str, payload: Mapping[str, str], user_ids: Iterable[UUID | None]
+    event_name: SocketEvent, payload: Mapping[str, str], user_ids: Iterable[UUID | None]
 ) -> None:
     rooms = [get_user_room(user_id) for user_id in user_ids if user_id]
     run_after_commit(lambda: publish_event(event_name, payload, rooms))
 
 
-def publish_event(event_name: str, payload: Mapping[str, str], rooms: list[str]) -> None:
+def publish_event(event_name: SocketEvent, payload: Mapping[str, str], rooms: list[str]) -> None:
     """Publish through Redis to every API instance. The publisher logs a failure and returns."""
     # Socket.IO treats an empty list of rooms as a broadcast.
     if rooms:

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from lastloaf.accounts.locks import lock_users
 from lastloaf.database import db, get_current_time
 from lastloaf.gateways.push import PushMessage
-from lastloaf.notifications.events import get_device_room, publish_event
+from lastloaf.notifications.events import SocketEvent, get_device_room, publish_event
 from lastloaf.notifications.models import Device
 
 # Every reinstallation generates a new token, so the oldest ones are removed.
@@ -44,5 +44,6 @@ class SocketPushGateway:
         # Return the connection to the pool before the remote call.
         db.session.commit()
         payload = {name: str(value) for name, value in asdict(message).items()}
-        publish_event("push", payload, [get_device_room(user_id, token) for token in tokens])
+        rooms = [get_device_room(user_id, token) for token in tokens]
+        publish_event(SocketEvent.PUSH, payload, rooms)
         return bool(tokens)

@@ -1,9 +1,12 @@
 from datetime import timedelta
+from io import BytesIO
 from typing import Any
 
 from lastloaf.database import db, get_current_time
 from lastloaf.listings.models import Category, Listing, ListingStatus
+from lastloaf.listings.photos import attach_photos, create_photo
 from lastloaf.stores.models import Store
+from tests.listings.helpers import build_image_bytes
 from tests.stores.factories import create_store
 
 
@@ -29,3 +32,9 @@ def create_listing(store: Store | None = None, **columns: Any) -> Listing:
     db.session.add(listing)
     db.session.commit()
     return listing
+
+
+def create_listing_with_photo(store: Store) -> Listing:
+    photo_ids = [create_photo(store.owner, BytesIO(build_image_bytes())).id]
+    attach_photos(store.owner_id, photo_ids)
+    return create_listing(store, photo_ids=photo_ids)

@@ -1,32 +1,17 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db
 from lastloaf.follows.models import Follow
-from lastloaf.listings.models import Listing
-from lastloaf.listings.photos import attach_photos, create_photo
 from lastloaf.notifications.socket_push import SocketPushGateway
 from lastloaf.orders.models import OrderStatus
 from lastloaf.ratings.models import Rating
-from lastloaf.stores.models import Store
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.accounts.helpers import request_email_link
-from tests.listings.factories import create_listing
+from tests.listings.factories import create_listing_with_photo
 from tests.orders.factories import create_order_in_status
 from tests.stores.factories import create_store
 from tests.support.helpers import send_message, start_thread
-
-
-def create_listing_with_photo(store: Store) -> Listing:
-    file = BytesIO()
-    Image.new("RGB", (8, 8)).save(file, "PNG")
-    file.seek(0)
-    photo_ids = [create_photo(store.owner, file).id]
-    attach_photos(store.owner_id, photo_ids)
-    return create_listing(store, photo_ids=photo_ids)
 
 
 @pytest.fixture

@@ -1,0 +1,8 @@
+import pytest
+
+from tests.contract.marketplace import Marketplace, create_marketplace
+
+
+@pytest.fixture
+def marketplace() -> Marketplace:
+    return create_marketplace()

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { getRemainingQuantity } from '../../../../utils/orderRefunds';
 import SuccessCard from './SuccessCard';
 
 const getSavedCents = items =>
   items.reduce(
     (sum, item) =>
       sum +
-      (item.quantity - item.refundedQuantity) *
+      getRemainingQuantity(item) *
         (item.originalUnitPriceCents - item.unitPriceCents),
     0,
   );

@@ -7,6 +7,7 @@ from typing import Any, TypeVar, cast
 import gevent
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from lastloaf.config import Config
@@ -34,8 +35,16 @@ def init_celery(app: Flask, config: Config) -> "Celery[Any]":
         },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # By default, a request waits indefinitely for one of the pool's 10 connections.
+        broker_pool_acquire_timeout=REDIS_TIMEOUTS["socket_timeout"],
         task_ignore_result=True,
         task_publish_retry=False,
+        # Workers alternate between the queues, so an unresponsive mail server's backlog does not
+        # hold up refunds and deadlines. Prefetched messages would still wait behind it.
+        task_default_queue="default",
+        task_queues=[Queue(name, routing_key=name) for name in ("default", "notifications")],
+        task_routes={"lastloaf.notifications.tasks.*": {"queue": "notifications"}},
+        worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
     )
     celery.set_default()

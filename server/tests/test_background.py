@@ -1,0 +1,21 @@
+import pytest
+
+from lastloaf.notifications.tasks import deliver_notifications, resend_notifications
+from lastloaf.orders.tasks import cancel_timed_out_orders
+from lastloaf.payments.tasks import send_refund
+
+
+@pytest.mark.parametrize(
+    ("task", "expected_queue"),
+    [
+        (deliver_notifications, "notifications"),
+        (resend_notifications, "notifications"),
+        (send_refund, "default"),
+        (cancel_timed_out_orders, "default"),
+    ],
+    ids=["delivery", "resend", "refund", "deadline"],
+)
+def test_notifications_do_not_share_a_queue_with_refunds_and_deadlines(app, task, expected_queue):
+    route = app.extensions["celery"].amqp.router.route({}, task.name)
+
+    assert route["queue"].name == expected_queue

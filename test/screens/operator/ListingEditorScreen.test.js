@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import ListingEditorScreen from '../../../src/screens/operator/ListingEditorScreen';
 import { fakeApi, renderScreen } from '../../helpers';
 import { buildListing, buildOwnStore } from '../../fakes/fixtures';
-import { fillFields, pressControl } from './inventoryHelpers';
+import { fillFields, pressButton } from '../../helpers/interactions';
 
 const CREATE_ROUTE = 'POST /stores/{id}/listings';
 const PHOTO_URL = 'https://api.test/photos/1.jpg';
@@ -25,8 +25,8 @@ const renderWithPickResult = result =>
   renderEditor({ services: { photos: { pickPhotos: async () => result } } });
 
 const addPhoto = async () => {
-  await pressControl('Add a photo');
-  await pressControl(/Choose from library/);
+  await pressButton('Add a photo');
+  await pressButton(/Choose from library/);
 };
 
 const PICKED_PHOTO = {
@@ -45,7 +45,7 @@ test.each([
   await renderEditor();
   await fillFields(VALID_FIELDS);
 
-  await pressControl(buttonName);
+  await pressButton(buttonName);
 
   expect(getCreatedBody()).toMatchObject({ priceCents: 450, status });
 });
@@ -77,7 +77,7 @@ test('a failed save keeps the input', async () => {
   await renderEditor();
   await fillFields(VALID_FIELDS);
 
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   await screen.findByText(/can’t reach Lastloaf/);
   expect(screen.getByDisplayValue('Rye loaf')).toBeTruthy();
@@ -91,7 +91,7 @@ test('shows a field error from the server', async () => {
   await renderEditor();
   await fillFields(VALID_FIELDS);
 
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   expect(await screen.findByText(/at least 15 minutes/)).toBeTruthy();
 });
@@ -100,7 +100,7 @@ test('asks before discarding input', async () => {
   await renderEditor();
   await fillFields({ Title: 'Rye loaf' });
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeTruthy();
 });
@@ -111,7 +111,7 @@ test('editing a live listing sends only what changed', async () => {
   await renderWithListing(listing);
   await fillFields({ 'Discounted price': '3' });
 
-  await pressControl('Save changes');
+  await pressButton('Save changes');
 
   expect(fakeApi.getRequests('PATCH /listings/{id}')[0].body).toEqual({
     priceCents: 300,
@@ -123,7 +123,7 @@ test('a copy of an ended listing is published as a new listing', async () => {
     isCopy: true,
   });
 
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   expect(getCreatedBody().title).toBe('Morning pastry box');
 });
@@ -139,7 +139,7 @@ describe('after "Save and add another"', () => {
     fakeApi.on(CREATE_ROUTE, savedListing, 201);
     await renderEditor();
     await fillFields(VALID_FIELDS);
-    await pressControl('Save and add another');
+    await pressButton('Save and add another');
     await screen.findByText('60% off, as before');
   });
 
@@ -178,9 +178,9 @@ describe('photos', () => {
     await screen.findByRole('button', { name: 'Retry photo 1' });
     fakeApi.on('POST /photos', { url: PHOTO_URL }, 201);
 
-    await pressControl('Retry photo 1');
+    await pressButton('Retry photo 1');
     await screen.findByText('Cover');
-    await pressControl('Publish');
+    await pressButton('Publish');
 
     expect(getCreatedBody().photoUrls).toEqual([PHOTO_URL]);
   });
@@ -198,7 +198,7 @@ describe('photos', () => {
     const { services } = await renderWithPickResult({ status: 'denied' });
     await addPhoto();
 
-    await pressControl('Open settings');
+    await pressButton('Open settings');
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
   });

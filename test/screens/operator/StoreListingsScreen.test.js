@@ -8,7 +8,11 @@ import {
   buildOwnStore,
   buildPage,
 } from '../../fakes/fixtures';
-import { pickDateTime, pressControl } from './inventoryHelpers';
+import {
+  pickDateTime,
+  pressButton,
+  pressControl,
+} from '../../helpers/interactions';
 
 const LIST_ROUTE = 'GET /stores/{id}/listings';
 const RELIST_ROUTE = 'POST /stores/{id}/relist';
@@ -79,8 +83,8 @@ test.each([
   fakeApi.on(UPDATE_ROUTE, buildListing());
   await renderListings({ listings: [buildListing({ status })] });
 
-  await pressControl(/^Morning pastry box/);
-  await pressControl(action);
+  await pressButton(/^Morning pastry box/);
+  await pressButton(action);
 
   expect(fakeApi.getRequests(UPDATE_ROUTE)[0].body).toEqual({
     status: nextStatus,
@@ -89,10 +93,10 @@ test.each([
 
 test('a cancelled deletion sends no request', async () => {
   await renderListings({ listings: [buildListing()] });
-  await pressControl(/^Morning pastry box/);
-  await pressControl(/Delete/);
+  await pressButton(/^Morning pastry box/);
+  await pressButton(/Delete/);
 
-  await pressControl('Cancel');
+  await pressButton('Cancel');
 
   expect(fakeApi.getRequests('DELETE /listings/{id}')).toEqual([]);
 });
@@ -110,7 +114,7 @@ describe('relisting', () => {
   test('only the six most recent items are preselected', async () => {
     await renderListings({ previous: buildPreviousItems(8) });
 
-    await pressControl('Publish 6 listings');
+    await pressButton('Publish 6 listings');
 
     expect(getRelistBody().items).toHaveLength(6);
   });
@@ -118,9 +122,9 @@ describe('relisting', () => {
   test('an older item can be added', async () => {
     await renderListings({ previous: buildPreviousItems(7) });
 
-    await pressControl('Show 1 more item');
-    await pressControl('Increase Item 7');
-    await pressControl('Publish 7 listings');
+    await pressButton('Show 1 more item');
+    await pressButton('Increase Item 7');
+    await pressButton('Publish 7 listings');
 
     expect(getRelistBody().items[6]).toEqual({
       listingId: buildId(7),
@@ -133,8 +137,8 @@ describe('relisting', () => {
       previous: buildPreviousItems(2, { quantityTotal: 1 }),
     });
 
-    await pressControl('Decrease Item 1');
-    await pressControl('Publish 1 listing');
+    await pressButton('Decrease Item 1');
+    await pressButton('Publish 1 listing');
 
     expect(getRelistBody().items).toEqual([
       { listingId: buildId(2), quantity: 1 },
@@ -152,10 +156,10 @@ describe('relisting', () => {
   test('the window can be changed', async () => {
     await renderListings({ previous: buildPreviousItems(1) });
 
-    await pressControl(/^Change pickup time/);
+    await pressButton(/^Change pickup time/);
     await pickDateTime('Pickup until', '2099-01-02T04:00:00Z');
-    await pressControl('Use this time');
-    await pressControl('Publish 1 listing');
+    await pressButton('Use this time');
+    await pressButton('Publish 1 listing');
 
     expect(getRelistBody().pickupEnd).toBe('2099-01-02T04:00:00.000Z');
   });

@@ -9,7 +9,11 @@ import {
   buildPage,
   buildSchedule,
 } from '../../fakes/fixtures';
-import { pickDateTime, pressControl } from './inventoryHelpers';
+import {
+  pickDateTime,
+  pressButton,
+  pressControl,
+} from '../../helpers/interactions';
 
 const LIST_ROUTE = 'GET /stores/{id}/schedules';
 const CREATE_ROUTE = 'POST /stores/{id}/schedules';
@@ -49,7 +53,7 @@ test('a closed store can reopen', async () => {
     ownStore: buildOwnStore({ closedUntil: '2099-01-01' }),
   });
 
-  await pressControl('Reopen now');
+  await pressButton('Reopen now');
 
   expect(fakeApi.getRequests('PATCH /stores/{id}')[0].body).toEqual({
     closedUntil: null,
@@ -62,8 +66,8 @@ test('a schedule is deleted after confirmation', async () => {
   fakeApi.on('DELETE /schedules/{id}', undefined, 204);
   await renderEditor({ scheduleId: schedule.id });
 
-  await pressControl('Delete schedule');
-  await pressControl('Delete');
+  await pressButton('Delete schedule');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Schedule deleted')).toBeTruthy();
 });
@@ -82,7 +86,7 @@ describe('a new schedule', () => {
 
   test('takes its window and quantity from the listing', async () => {
     await pressControl(/Tue/, 'checkbox');
-    await pressControl('Save schedule');
+    await pressButton('Save schedule');
 
     expect(fakeApi.getRequests(CREATE_ROUTE)[0].body).toEqual({
       listingId: listing.id,
@@ -95,7 +99,7 @@ describe('a new schedule', () => {
   });
 
   test('needs a weekday', async () => {
-    await pressControl('Save schedule');
+    await pressButton('Save schedule');
 
     expect(screen.getByText('Choose at least one day.')).toBeTruthy();
   });

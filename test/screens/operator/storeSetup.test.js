@@ -9,7 +9,12 @@ import {
   buildOwnStore,
   buildPage,
 } from '../../fakes/fixtures';
-import { fillFields, pickDateTime, pressControl } from './inventoryHelpers';
+import {
+  fillFields,
+  pickDateTime,
+  pressButton,
+  pressControl,
+} from '../../helpers/interactions';
 
 const SYNC_ROUTE = 'POST /stores/{id}/sync-payouts';
 const UPDATE_ROUTE = 'PATCH /stores/{id}';
@@ -58,12 +63,12 @@ describe('store details', () => {
       Address: '1420 Haight Street, 94117',
     });
     await pressControl(/Bakery/, 'radio');
-    await pressControl('Find on the map');
+    await pressButton('Find on the map');
     await screen.findByText(/This is your area/);
   });
 
   test('an unconfirmed pin blocks the submission', async () => {
-    await pressControl('Continue to payouts');
+    await pressButton('Continue to payouts');
 
     expect(screen.getByText(/^Confirm the pin/)).toBeTruthy();
     expect(getBodies('POST /stores')).toEqual([]);
@@ -71,14 +76,14 @@ describe('store details', () => {
 
   test('a tap on the map sets the pin', async () => {
     await tapMap(DOOR_POINT);
-    await pressControl('Continue to payouts');
+    await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([{ point: DOOR_POINT }]);
   });
 
   test('the current position sets the pin', async () => {
-    await pressControl('Use my current position');
-    await pressControl('Continue to payouts');
+    await pressButton('Use my current position');
+    await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([{ point: POINT }]);
   });
@@ -90,10 +95,10 @@ describe('store details', () => {
   test('the country can be corrected', async () => {
     await tapMap(DOOR_POINT);
 
-    await pressControl(/Country/);
+    await pressButton(/Country/);
     await fillFields({ Search: 'espana' });
     await pressControl(/España/, 'radio');
-    await pressControl('Continue to payouts');
+    await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([
       { countryCode: 'ES', timeZone: 'Europe/Madrid' },
@@ -104,9 +109,9 @@ describe('store details', () => {
     await tapMap(DOOR_POINT);
     await screen.findByText('United States · USD');
 
-    await pressControl(/Time zone/);
+    await pressButton(/Time zone/);
     await pressControl(/New York/, 'radio');
-    await pressControl('Continue to payouts');
+    await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([
       { timeZone: 'America/New_York' },
@@ -133,7 +138,7 @@ describe('payouts', () => {
     fakeApi.on('POST /stores/{id}/payout-onboarding', { url });
     const { services } = await renderPayouts();
 
-    await pressControl('Set up payouts');
+    await pressButton('Set up payouts');
 
     expect(services.linking.openUrl).toHaveBeenCalledWith(url);
   });
@@ -172,7 +177,7 @@ describe('settings', () => {
 
   test('only changed fields are sent', async () => {
     await fillFields({ 'Pickup instructions (optional)': 'Side door' });
-    await pressControl('Save changes');
+    await pressButton('Save changes');
 
     expect(getBodies(UPDATE_ROUTE)).toEqual([
       { pickupInstructions: 'Side door' },
@@ -181,7 +186,7 @@ describe('settings', () => {
 
   test('a changed address asks for the pin again', async () => {
     await fillFields({ Address: '5 rue Serpenoise, Metz' });
-    await pressControl('Save changes');
+    await pressButton('Save changes');
 
     expect(screen.getByText(/^Find this address on the map/)).toBeTruthy();
     expect(getBodies(UPDATE_ROUTE)).toEqual([]);
@@ -189,8 +194,8 @@ describe('settings', () => {
 
   test('a changed address is sent with a pin that did not move', async () => {
     await fillFields({ Address: '1422 Haight Street' });
-    await pressControl('Use my current position');
-    await pressControl('Save changes');
+    await pressButton('Use my current position');
+    await pressButton('Save changes');
 
     expect(getBodies(UPDATE_ROUTE)).toEqual([
       { address: '1422 Haight Street', point: POINT },

@@ -12,8 +12,10 @@ const FoodLabelSections = ({ timeZone, isPublished }) => {
   const { t } = useTranslation('storeListings');
   const { values } = useFormikContext();
 
-  const buildOptions = (codes, keyPrefix) =>
-    codes.map(code => ({ value: code, label: t(`${keyPrefix}.${code}`) }));
+  const allergenOptions = ALLERGENS.map(value => ({
+    value,
+    label: t(`common:allergens.${value}`),
+  }));
 
   return (
     <>
@@ -25,21 +27,23 @@ const FoodLabelSections = ({ timeZone, isPublished }) => {
           name="allergenDeclaration"
           label={t('editor.declarationLabel')}
           hint={t(`editor.declarationHints.${values.allergenDeclaration}`)}
-          options={buildOptions(ALLERGEN_DECLARATIONS, 'editor.declarations')}
+          options={ALLERGEN_DECLARATIONS.map(value => ({
+            value,
+            label: t(`editor.declarations.${value}`),
+          }))}
         />
         {values.allergenDeclaration === 'listed' && (
           <>
             <FormChips
               name="allergens"
               label={t('editor.contains')}
-              options={buildOptions(ALLERGENS, 'common:allergens')}
+              options={allergenOptions}
             />
             <FormChips
               name="mayContainAllergens"
               label={t('editor.mayContain')}
-              options={buildOptions(
-                ALLERGENS.filter(code => !values.allergens.includes(code)),
-                'common:allergens',
+              options={allergenOptions.filter(
+                ({ value }) => !values.allergens.includes(value),
               )}
             />
             {isPublished && (
@@ -55,14 +59,20 @@ const FoodLabelSections = ({ timeZone, isPublished }) => {
         <FormChips
           name="dietTags"
           label={t('editor.dietTags')}
-          options={buildOptions(DIET_TAGS, 'common:dietTags')}
+          options={DIET_TAGS.map(value => ({
+            value,
+            label: t(`common:dietTags.${value}`),
+          }))}
         />
         <FormChips
           name="expiryType"
           label={t('editor.expiryType')}
           options={[
             { value: null, label: t('editor.noExpiry') },
-            ...buildOptions(EXPIRY_TYPES, 'common:expiryTypes'),
+            ...EXPIRY_TYPES.map(value => ({
+              value,
+              label: t(`common:expiryTypes.${value}`),
+            })),
           ]}
         />
         {values.expiryType && (

@@ -2,20 +2,16 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, ScrollBody } from '../../components';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import Composer from './components/threads/Composer';
 import MessageList from './components/threads/MessageList';
 import ThreadHeader from './components/threads/ThreadHeader';
-import ThreadOrderCard from './components/threads/ThreadOrderCard';
 import { useConversation } from './hooks/useConversation';
 
 const SupportThreadScreen = ({ route }) => {
   const { t } = useTranslation('support');
   const { threadId, orderId } = route.params ?? {};
   const conversation = useConversation({ threadId, orderId });
-  const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef(null);
-  const order = conversation.thread?.order;
 
   const handleSend = body => {
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -29,7 +25,6 @@ const SupportThreadScreen = ({ route }) => {
       offlineMessage={t('composer.offline')}
       isScrollable={false}
     >
-      {order && !isKeyboardVisible && <ThreadOrderCard order={order} />}
       {conversation.isNew ? (
         <ScrollBody>
           <EmptyState

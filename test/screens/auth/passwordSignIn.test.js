@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { selectIsSignedIn } from '../../../src/redux/sessionSlice';
 import SignInScreen from '../../../src/screens/auth/SignInScreen';
@@ -48,6 +49,19 @@ describe('SignInScreen', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(
       'maya@example.com',
     );
+  });
+
+  test('the keyboard collapses the header', async () => {
+    await renderScreen(SignInScreen, { user: null });
+    const tagline = screen.getByText(/Good food from local shops/);
+
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: { screenY: 500, height: 344 },
+      }),
+    );
+
+    expect(tagline).not.toBeOnTheScreen();
   });
 
   test('"Forgot password?" passes the typed email on', async () => {

@@ -34,8 +34,13 @@ const MessageBubble = ({ variant, authorName, text, sentAt }) => {
           {text}
         </AppText>
       </View>
-      <AppText variant="caption" color="mutedText" style={styles.caption}>
-        {`${authorName} · ${formatDateTime(sentAt)}`}
+      <AppText
+        variant="caption"
+        color="mutedText"
+        numberOfLines={1}
+        style={styles.caption}
+      >
+        {`${formatDateTime(sentAt)} · ${authorName}`}
       </AppText>
     </View>
   );
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
   },
   sentBubble: { borderBottomRightRadius: 6 },
   receivedBubble: { borderBottomLeftRadius: 6 },
-  caption: { paddingHorizontal: spacing.xs },
+  caption: { maxWidth: '85%', paddingHorizontal: spacing.xs },
 });
 
 export default memo(MessageBubble);

@@ -4,6 +4,7 @@ import { Notice, PagedList } from '../../../../components';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useThreadLabels } from '../../hooks/useThreadLabels';
 import MessageBubble from './MessageBubble';
+import MessageSkeleton from './MessageSkeleton';
 
 const getVariant = ({ authorRole }, side) => {
   if (authorRole === 'system') {
@@ -41,6 +42,7 @@ const MessageList = ({ conversation, ref }) => {
       query={query}
       inverted={Boolean(query.currentData)}
       renderItem={renderMessage}
+      skeleton={<MessageSkeleton />}
       onRefresh={thread && threadQuery.refetch}
       header={
         thread?.status === 'closed' && (

@@ -4,8 +4,10 @@ import { useSelector } from 'react-redux';
 import { useCloseThreadMutation } from '../../../../api';
 import { Header, IconButton, useToast } from '../../../../components';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
+import { useIsKeyboardVisible } from '../../../../hooks/useIsKeyboardVisible';
 import { selectMode } from '../../../../redux/sessionSlice';
 import { useThreadLabels } from '../../hooks/useThreadLabels';
+import ThreadOrderCard from './ThreadOrderCard';
 
 const ThreadHeader = ({ conversation }) => {
   const { t } = useTranslation('support');
@@ -13,6 +15,7 @@ const ThreadHeader = ({ conversation }) => {
   const getErrorMessage = useErrorMessage();
   const { userName } = useThreadLabels(conversation);
   const isSupportMode = useSelector(selectMode) === 'support';
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [closeThread] = useCloseThreadMutation();
   const { thread, side } = conversation;
 
@@ -23,15 +26,19 @@ const ThreadHeader = ({ conversation }) => {
     }
   };
 
-  if (!isSupportMode && side === 'user') {
-    return <Header title={t('thread.title')} subtitle={t('thread.subtitle')} />;
-  }
+  const isAgentView = thread && (isSupportMode || side === 'agent');
+  const titles = isAgentView
+    ? { title: userName, subtitle: thread.user?.email }
+    : {
+        title: t('thread.title'),
+        subtitle: !isSupportMode && t('thread.subtitle'),
+      };
+
   return (
     <Header
-      title={thread ? userName : t('thread.title')}
-      subtitle={thread?.user?.email}
+      {...titles}
       actions={
-        thread &&
+        isAgentView &&
         thread.status !== 'closed' && (
           <IconButton
             icon="archive-check-outline"
@@ -40,7 +47,11 @@ const ThreadHeader = ({ conversation }) => {
           />
         )
       }
-    />
+    >
+      {thread?.order && !isKeyboardVisible && (
+        <ThreadOrderCard order={thread.order} />
+      )}
+    </Header>
   );
 };
 

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Card, InfoRow, MenuRow } from '../../../../components';
 import { selectMode, selectRoles } from '../../../../redux/sessionSlice';
-import { spacing } from '../../../../theme';
+import { radii, spacing } from '../../../../theme';
 
 const selectOrderRouteName = state => {
   const mode = selectMode(state);
@@ -44,7 +44,7 @@ const ThreadOrderCard = ({ order }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginTop: spacing.md, padding: 10 },
+  card: { padding: spacing.sm, borderRadius: radii.button },
 });
 
 export default ThreadOrderCard;

@@ -16,7 +16,7 @@ from dev.live_stack.smtp_sink import SmtpSink
 from dev.settings import DEVELOPMENT_DEFAULTS, LOCAL_SERVICE_SETTINGS
 from lastloaf.config import SERVER_DIRECTORY, load_config
 
-CELERY_COMMAND = ["celery", "--app=lastloaf.wsgi:celery"]
+CELERY_COMMAND = ["celery", "--app=lastloaf.wsgi:celery", "--quiet"]
 
 
 def is_healthy(url: str) -> bool:

@@ -13,7 +13,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from lastloaf.accounts.models import User
 from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
 from lastloaf.database import db, get_current_time
-from lastloaf.errors import UnauthorizedError
+from lastloaf.errors import ServiceUnavailableError, UnauthorizedError
 from lastloaf.extensions import socketio
 from lastloaf.notifications.device_tokens import is_device_token
 from lastloaf.notifications.events import get_device_room, get_user_room
@@ -49,6 +49,10 @@ class SocketConnections:
             get_token_user(claims.user_id, claims.token_version)
         except UnauthorizedError as error:
             raise SocketRefusedError(error.code) from error
+        except SQLAlchemyError as error:
+            # Socket.IO sends no reply after any other exception, so the client would never retry.
+            logger.warning("could not authenticate a socket: %s", error)
+            raise SocketRefusedError(ServiceUnavailableError.code) from error
 
         join_room(get_user_room(claims.user_id))
         if is_device_token(credentials.get("deviceToken")):

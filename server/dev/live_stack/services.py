@@ -1,4 +1,4 @@
-"""PostgreSQL and Redis instances that belong to one fault run."""
+"""PostgreSQL and Redis instances that belong to one fault run or benchmark."""
 
 import os
 import pwd
@@ -31,7 +31,7 @@ def find_postgresql_program(name: str) -> str | Path:
     return Path(subprocess.check_output(["pg_config", "--bindir"], text=True).strip(), name)
 
 
-def prepare_cluster_directory(directory: str) -> dict[str, Any]:
+def prepare_cluster_directory(directory: Path) -> dict[str, Any]:
     """Return the Popen options for a cluster in `directory`. PostgreSQL refuses to run as root."""
     if os.geteuid() != 0:
         return {"cwd": directory}
@@ -42,10 +42,21 @@ def prepare_cluster_directory(directory: str) -> dict[str, Any]:
 
 @contextmanager
 def run_postgresql(output_directory: Path) -> Iterator[Service]:
+    with (
+        TemporaryDirectory(prefix="lastloaf-postgresql-") as directory,
+        run_cluster(Path(directory), output_directory) as service,
+    ):
+        yield service
+
+
+@contextmanager
+def run_cluster(directory: Path, output_directory: Path, *options: str) -> Iterator[Service]:
+    """Run PostgreSQL with `options` on the cluster in `directory`, creating it if absent."""
     port = find_free_port()
     url = f"postgresql://lastloaf@{HOST}:{port}/postgres"
-    with TemporaryDirectory(prefix="lastloaf-postgresql-") as directory:
-        popen_options = prepare_cluster_directory(directory)
+    directory.mkdir(exist_ok=True)
+    popen_options = prepare_cluster_directory(directory)
+    if not (directory / "PG_VERSION").exists():
         initdb_options = ["--username=lastloaf", "--auth=trust", "--encoding=UTF8", "--no-locale"]
         subprocess.run(
             [find_postgresql_program("initdb"), *initdb_options, directory],
@@ -53,18 +64,18 @@ def run_postgresql(output_directory: Path) -> Iterator[Service]:
             stdout=subprocess.DEVNULL,
             **popen_options,
         )
-        server_options = ["-D", directory, "-h", HOST, "-p", str(port), "-k", ""]
-        process = ManagedProcess(
-            [find_postgresql_program("postgres"), *server_options],
-            output_directory / "postgresql.log",
-            is_ready=lambda: pq.PGconn.ping(url.encode()) == pq.Ping.OK,
-            **popen_options,
-        )
-        try:
-            process.start()
-            yield Service(url, process)
-        finally:
-            process.stop(signal.SIGQUIT)
+    server_options = ["-D", directory, "-h", HOST, "-p", str(port), "-k", "", *options]
+    process = ManagedProcess(
+        [find_postgresql_program("postgres"), *server_options],
+        output_directory / "postgresql.log",
+        is_ready=lambda: pq.PGconn.ping(url.encode()) == pq.Ping.OK,
+        **popen_options,
+    )
+    try:
+        process.start()
+        yield Service(url, process)
+    finally:
+        process.stop(signal.SIGINT)
 
 
 def is_redis_ready(url: str) -> bool:

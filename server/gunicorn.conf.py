@@ -5,8 +5,17 @@ import socket
 from contextlib import suppress
 
 import gevent
+from gunicorn.glogging import Logger
 
 from lastloaf.logs import LogFormatter
+
+
+class JsonLogger(Logger):
+    def setup(self, cfg):
+        super().setup(cfg)
+        for handler in self.error_log.handlers:
+            handler.setFormatter(LogFormatter())
+
 
 wsgi_app = "lastloaf.wsgi:app"
 bind = "127.0.0.1:8000"
@@ -19,11 +28,7 @@ graceful_timeout = 45
 # Shutdown also waits for idle connections, for at most this long.
 keepalive = 5
 control_socket_disable = True
-
-
-def on_starting(server):
-    for handler in server.log.error_log.handlers:
-        handler.setFormatter(LogFormatter())
+logger_class = JsonLogger
 
 
 def pre_request(worker, request):

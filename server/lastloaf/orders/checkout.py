@@ -24,7 +24,7 @@ from lastloaf.orders.cancellation import cancel_unpaid_order
 from lastloaf.orders.locks import lock_order
 from lastloaf.orders.models import CancelReason, Order, OrderStatus
 from lastloaf.orders.payment_sync import sync_payment
-from lastloaf.orders.pricing import Cart, price_cart
+from lastloaf.orders.pricing import Cart, check_cart_is_current, load_listings, price_cart
 from lastloaf.payments.cancellations import add_intent_cancellation
 from lastloaf.stores.models import Store
 
@@ -48,9 +48,8 @@ class Checkout:
 def start_checkout(
     buyer: User, cart: Cart, expected_total_cents: int, idempotency_key: str
 ) -> Checkout:
-    order = find_keyed_order(buyer.id, idempotency_key) or insert_order(
-        buyer.id, cart, expected_total_cents, idempotency_key
-    )
+    replayed_order = find_keyed_order(buyer.id, idempotency_key)
+    order = replayed_order or insert_order(buyer.id, cart, expected_total_cents, idempotency_key)
     if order.request_hash != hash_request(cart, expected_total_cents):
         raise ConflictError(
             f"Idempotency-Key was used for order {order.id} with another body",
@@ -62,6 +61,9 @@ def start_checkout(
         intent = sync_payment(order) or create_payment_intent(order)
     if intent is None or order.status is not OrderStatus.PENDING_PAYMENT:
         return Checkout(order, None)
+    if replayed_order:
+        # The offer may have ended since the first request, and a charge would only be refunded.
+        check_cart_is_current(cart, load_listings(cart), expected_total_cents)
     config = get_config()
     return Checkout(
         order,

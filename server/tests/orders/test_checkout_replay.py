@@ -136,3 +136,18 @@ def test_concurrent_requests_with_one_key_create_one_order(buyer):
     )
 
     assert set(order_ids) == {get_only_order().id}
+
+
+def test_replay_after_the_offer_ended_is_refused_before_any_charge(client, buyer, time_machine):
+    listing = create_listing()
+    post_checkout(client, buyer, {listing: 1})
+    time_machine.move_to(listing.available_until)
+
+    assert get_error(post_checkout(client, buyer, {listing: 1})) == (409, "cartChanged")
+
+
+def test_replay_returns_the_paid_order_that_took_the_last_unit(client, sandbox, buyer):
+    cart = {create_listing(quantity_total=1): 1}
+    sandbox.pay(post_checkout(client, buyer, cart).json["payment"]["clientSecret"])
+
+    assert post_checkout(client, buyer, cart).json["order"]["status"] == "paid"

@@ -1,5 +1,6 @@
 """The `flask load-gazetteer` command."""
 
+from importlib.metadata import PackageNotFoundError
 from pathlib import Path
 
 import click
@@ -21,9 +22,14 @@ def load_gazetteer(if_empty: bool, extract_directory: Path | None) -> None:
     """Replace the towns and postcodes that geocoding uses."""
     if if_empty and gazetteer.is_gazetteer_loaded():
         return
-    files = (
-        gazetteer.locate_extract_files(extract_directory)
-        if extract_directory
-        else gazetteer.locate_world_files()
-    )
+    try:
+        files = (
+            gazetteer.locate_extract_files(extract_directory)
+            if extract_directory
+            else gazetteer.locate_world_files()
+        )
+    except PackageNotFoundError as error:
+        raise click.ClickException(
+            f"package {error.name} is missing; run `poetry install --only main,gazetteer`"
+        ) from error
     gazetteer.load_gazetteer(files, report_progress=click.echo)

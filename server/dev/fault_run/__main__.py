@@ -16,7 +16,7 @@ from dev.fault_run.faults import define_faults
 from dev.fault_run.phases import place_orders, wait_for_recovery
 from dev.fault_run.report import build_report
 from dev.fault_run.scenarios import SCENARIO_WEIGHTS, Purchase
-from dev.fault_run.services import run_postgresql, run_redis
+from dev.live_stack.services import run_postgresql, run_redis
 from dev.live_stack.stack import LiveStack
 from lastloaf.app import create_app
 from lastloaf.config import parse_database_url
@@ -50,7 +50,7 @@ def run_faults(order_count: int, seed: int, time_limit_minutes: int) -> None:
         stack.start()
 
         work = list(zip(purchases, scenarios, strict=True))
-        place_orders(work, define_faults(stack, postgresql, broker))
+        place_orders(client, work, define_faults(stack, postgresql, broker))
         wait_for_recovery(deadline)
         report = build_report(purchases, client, stack.smtp_sink)
         audit = stack.run_flask("audit-orders", "--grace-minutes=0")

@@ -24,6 +24,10 @@ class RetryingClient:
         # The status code of each API request, or None for a network error.
         self._status_codes: list[int | None] = []
 
+    def close(self) -> None:
+        """Make every thread stop retrying."""
+        self.deadline = 0
+
     def count_status_codes(self) -> Counter[int | None]:
         return Counter(self._status_codes)
 

@@ -8,8 +8,8 @@ from functools import partial
 
 import redis
 
-from dev.fault_run.services import Service
 from dev.live_stack.processes import ManagedProcess
+from dev.live_stack.services import Service
 from dev.live_stack.smtp_sink import SmtpSink
 from dev.live_stack.stack import LiveStack
 from dev.sandbox.client import SandboxClient
@@ -94,7 +94,10 @@ def define_faults(stack: LiveStack, postgresql: Service, broker: Service) -> dic
         "worker, Redis, SMTP and processor at once": partial(
             combine_faults, break_all_of_processor, stop_mail, flush_redis, kill_worker
         ),
-        "API killed": partial(kill_process, stack.api),
+        "API and beat killed": partial(
+            combine_faults, partial(kill_process, stack.beat), partial(kill_process, stack.api)
+        ),
+        "Redis killed": partial(kill_process, broker.process),
         "Redis frozen": partial(freeze_process, broker.process),
         "Redis flushed": flush_redis,
         "SMTP down": stop_mail,

@@ -3,10 +3,12 @@
 import time
 from collections.abc import Mapping, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
+from contextlib import closing
 
 import click
 from sqlalchemy import func, select, update
 
+from dev.fault_run.client import RetryingClient
 from dev.fault_run.faults import Fault
 from dev.fault_run.scenarios import Purchase, Scenario
 from lastloaf.database import db, get_current_time
@@ -29,9 +31,11 @@ def wait_for_results(futures: Sequence[Future[None]]) -> None:
         future.result()
 
 
-def place_orders(work: Sequence[tuple[Purchase, Scenario]], faults: Mapping[str, Fault]) -> None:
+def place_orders(
+    client: RetryingClient, work: Sequence[tuple[Purchase, Scenario]], faults: Mapping[str, Fault]
+) -> None:
     """Give each fault an equal batch of `work`, and inject it while that batch is in flight."""
-    with ThreadPoolExecutor(CONCURRENT_BUYER_COUNT) as executor:
+    with ThreadPoolExecutor(CONCURRENT_BUYER_COUNT) as executor, closing(client):
         futures = []
         for index, (name, fault) in enumerate(faults.items()):
             batch = work[len(work) * index // len(faults) : len(work) * (index + 1) // len(faults)]

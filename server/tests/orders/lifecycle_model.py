@@ -16,6 +16,7 @@ TRANSITIONS = {
     "verify": ({"confirmed", "ready"}, "completed"),
     "cancel": ({"pendingPayment", "paid"}, "cancelled"),
     "reject": ({"paid"}, "rejected"),
+    "reportMissingUnit": (OPEN_STATUSES, "refunded"),
     "refund": (OPEN_STATUSES | {"completed", "noShow"}, "refunded"),
 }
 STATUSES_AFTER_PICKUP_DEADLINE = {"paid": "refunded", "confirmed": "refunded", "ready": "noShow"}
@@ -64,25 +65,24 @@ class LifecycleModel:
         elif order.is_charged or order.is_declined:
             order.status = "cancelled"
 
-    def apply_action(self, index: int, action: str) -> bool:
-        """Apply `action` if the order's status allows it, and return whether it did."""
+    def list_actions(self, *, is_allowed: bool) -> list[tuple[int, str]]:
+        """Return the (order index, action) pairs that are allowed now, or those that are not."""
+        return [
+            (index, action)
+            for index, order in enumerate(self.orders)
+            for action, (source_statuses, _) in TRANSITIONS.items()
+            if (order.status in source_statuses) == is_allowed
+        ]
+
+    def apply_action(self, index: int, action: str) -> None:
         order = self.orders[index]
-        source_statuses, target_status = TRANSITIONS[action]
-        if order.status not in source_statuses:
-            return False
         if (action, order.status) == ("cancel", "paid"):
             self.quantity_left += order.quantity - order.missing_quantity
-        order.status = target_status
-        return True
-
-    def report_missing_unit(self, index: int) -> bool:
-        order = self.orders[index]
-        if order.status not in OPEN_STATUSES:
-            return False
-        order.missing_quantity += 1
-        if order.missing_quantity == order.quantity:
-            order.status = "refunded"
-        return True
+        if action == "reportMissingUnit":
+            order.missing_quantity += 1
+            if order.missing_quantity < order.quantity:
+                return
+        _, order.status = TRANSITIONS[action]
 
     def advance_clock(self, minutes: int, order_indexes: Iterable[int]) -> None:
         self.elapsed_minutes += minutes

@@ -1,12 +1,15 @@
 """The SQLAlchemy session, the model base class and work deferred until a commit."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
+from flask_sqlalchemy.session import Session as FlaskSession
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, SessionTransaction, mapped_column
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -50,8 +53,19 @@ class Entity(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+class DisconnectTolerantSession(FlaskSession):
+    def close(self) -> None:
+        # A lost connection is already rolled back. Raising at teardown, where no error handler
+        # applies, would replace a finished response with gunicorn's HTML 500.
+        with suppress(OperationalError):
+            super().close()
+
+
 # Loaded objects stay readable after a commit, so a remote call that follows holds no connection.
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+db = SQLAlchemy(
+    metadata=Base.metadata,
+    session_options={"class_": DisconnectTolerantSession, "expire_on_commit": False},
+)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

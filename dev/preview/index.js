@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import './base.css';
 import { createDeviceServices } from './deviceServices';
+import { exposeDisplaySettings } from './displaySettings';
 import { loadFonts } from './fonts';
 import LinkOpenedPage from './page/LinkOpenedPage';
 import PreviewPage from './page/PreviewPage';
@@ -21,6 +22,7 @@ const createApp = async () => {
     ? createDeviceServices(previewServices, window.name)
     : previewServices;
   await applySessionRequest(services.storage);
+  exposeDisplaySettings();
   document.body.classList.add('app');
   document.body.classList.toggle('framed', isFramed);
   return <App config={config} services={services} />;

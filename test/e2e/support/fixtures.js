@@ -39,7 +39,8 @@ export const test = baseTest.extend({
   /**
    * `openApp(account, options)` opens the app in a new browser context, signed out if
    * `account` is null. `point: null` leaves the account without a place; `link` is an app
-   * link path; other options go to the context. An uncaught page error fails the test.
+   * link path; `beforeLoad(page)` runs before the app starts; other options go to the
+   * context. An uncaught page error fails the test.
    */
   openApp: async ({ browser, stack, origin }, provide) => {
     const contexts = [];
@@ -50,6 +51,7 @@ export const test = baseTest.extend({
         mode = getDefaultMode(account),
         point = origin,
         link,
+        beforeLoad,
         ...contextOptions
       } = options;
       const { lat: latitude, lng: longitude } = point ?? origin;
@@ -66,6 +68,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       context.on('weberror', event => pageErrors.push(event.error().stack));
       const page = await context.newPage();
+      await beforeLoad?.(page);
       await page.goto(link ? `/open/${link}` : '/app/');
       return page;
     });

@@ -4,7 +4,9 @@ const { exitWithError } = require('../../../dev/stack/SetupError');
 const { startTestStack } = require('./testStack');
 
 const main = async () => {
-  const { settings, signal, stop } = await startTestStack(process.stdout);
+  const { settings, signal, stop } = await startTestStack(process.stdout, {
+    hasDemo: process.argv.includes('--demo'),
+  });
   console.log(
     `The test stack is ready at ${settings.urls.preview} (pid ${process.pid}). Run tests against it with:\n` +
       `  E2E_STACK=${settings.dataDirectory} npx playwright test`,

@@ -5,7 +5,10 @@ const { buildPreview, servePreview } = require('../../../dev/preview/bundler');
 const { findFreePorts } = require('../../../dev/stack/ports');
 const { defineProcesses } = require('../../../dev/stack/processes');
 const { ProcessGroup } = require('../../../dev/stack/ProcessGroup');
-const { assertServerPackages } = require('../../../dev/stack/serverCommands');
+const {
+  assertServerPackages,
+  runServerCommand,
+} = require('../../../dev/stack/serverCommands');
 const {
   createSettings,
   readEnvironment,
@@ -38,7 +41,7 @@ const readTestSettings = () => {
 };
 
 /** Starts every process but Metro on a new database and free ports, logging to `outputStream`. */
-const startTestStack = async outputStream => {
+const startTestStack = async (outputStream, { hasDemo = false } = {}) => {
   assertServerPackages();
   const databaseName = `lastloaf_e2e_${randomBytes(4).toString('hex')}`;
   const settings = createTestSettings(databaseName, await findFreePorts());
@@ -53,10 +56,14 @@ const startTestStack = async outputStream => {
 
   try {
     await prepareStorage(settings, ['--extract=tests/geo/extract']);
-    await Promise.all([
-      group.start({ sandbox, api, worker, beat, mail }),
-      buildPreview(settings),
-    ]);
+    await Promise.all([group.start({ sandbox }), buildPreview(settings)]);
+    // The demo replays past days, so it precedes the deadline tasks.
+    if (hasDemo) {
+      await runServerCommand(['python', '-m', 'dev.demo'], {
+        env: settings.environment,
+      });
+    }
+    await group.start({ api, worker, beat, mail });
     previewServer = await servePreview(settings);
   } catch (error) {
     // If a service is unreachable the cleanup fails too, and must not hide the cause.

@@ -5,6 +5,7 @@ from hashlib import sha256
 from typing import Any, TypeVar, cast
 
 from flask import request
+from werkzeug.exceptions import HTTPException
 
 from lastloaf.accounts.authentication import get_current_user
 from lastloaf.accounts.models import normalize_email
@@ -35,7 +36,11 @@ def combine_limits(
 
 def digest_request_email() -> str:
     """Return a digest, so that no email address is stored in Redis or logged."""
-    body = request.get_json(silent=True)
+    try:
+        body = request.get_json()
+    except HTTPException:
+        # The route refuses this body. The limiter would take any exception for a Redis outage.
+        body = None
     email = body.get("email") if isinstance(body, dict) else None
     normalized_email = normalize_email(email) if isinstance(email, str) else ""
     return sha256(normalized_email.encode(errors="replace")).hexdigest()

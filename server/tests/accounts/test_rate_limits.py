@@ -77,6 +77,15 @@ def test_costly_action_is_limited_before_its_body_is_validated(client, path, lim
     assert count_accepted(responses) == limit
 
 
+def test_oversized_body_does_not_reset_the_counters(client):
+    email, environ = generate_email(), generate_client_environ()
+    texts = [email] * 3 + ["a" * 70_000, email]
+
+    responses = [post_email(client, "/auth/email-link", text, environ) for text in texts]
+
+    assert [response.status_code for response in responses] == [202, 202, 202, 413, 429]
+
+
 def test_refusal_names_the_limit(client):
     request = ("/auth/email-link", generate_email(), generate_client_environ())
 

@@ -7,7 +7,7 @@ from babel.numbers import format_currency
 # The app has the same table. ICU's digits vary between versions, so neither side relies on them.
 ZERO_DECIMAL_CURRENCIES = frozenset(
     {"BIF", "CLP", "DJF", "GNF", "ISK", "JPY", "KMF", "KRW"}
-    | {"MGA", "PYG", "RWF", "VND", "VUV", "XAF", "XOF", "XPF"}
+    | {"MGA", "PYG", "RWF", "UGX", "VND", "VUV", "XAF", "XOF", "XPF"}
 )
 THREE_DECIMAL_CURRENCIES = frozenset({"BHD", "JOD", "KWD", "OMR", "TND"})
 

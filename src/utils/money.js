@@ -2,7 +2,9 @@ import { getNumberFormat } from './intlCache';
 
 // The server uses the same table. ICU's own varies between versions.
 const ZERO_DECIMAL_CURRENCIES =
-  'BIF CLP DJF GNF ISK JPY KMF KRW MGA PYG RWF VND VUV XAF XOF XPF'.split(' ');
+  'BIF CLP DJF GNF ISK JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF'.split(
+    ' ',
+  );
 const THREE_DECIMAL_CURRENCIES = 'BHD JOD KWD OMR TND'.split(' ');
 
 const MAX_PRICE_CENTS = 99_999_999;

@@ -14,7 +14,11 @@ MINIMUM_AMOUNTS = {
     "czk": 1500,
     "huf": 17500,
 }
-AMOUNT_MULTIPLES = {"isk": 100, **dict.fromkeys(["bhd", "jod", "kwd", "omr", "tnd"], 10)}
+AMOUNT_MULTIPLES = {
+    "isk": 100,
+    "ugx": 100,
+    **dict.fromkeys(["bhd", "jod", "kwd", "omr", "tnd"], 10),
+}
 
 
 def check_amount_multiple(amount: int, currency: str) -> None:

@@ -5,8 +5,8 @@ from uuid import UUID
 from lastloaf.gateways.payment import PaymentIntent, PaymentStatus, ProcessorRefund, RefundStatus
 from lastloaf.gateways.payment_stripe_http import JsonObject
 
-# ISK has no minor unit, but the API takes it with two decimals that must be zero.
-AMOUNT_FACTORS = {"ISK": 100}
+# These have no minor unit, but the API takes them with two decimals that must be zero.
+AMOUNT_FACTORS = {"ISK": 100, "UGX": 100}
 
 REFUND_STATUSES = {
     "succeeded": RefundStatus.SUCCEEDED,

@@ -57,7 +57,8 @@ def test_creation_recovers_from_a_replayed_server_error(payment_gateway, sandbox
 
 
 @pytest.mark.parametrize(
-    ("currency", "expected_amount"), [("USD", 1000), ("CLP", 1000), ("KWD", 1000), ("ISK", 100_000)]
+    ("currency", "expected_amount"),
+    [("USD", 1000), ("CLP", 1000), ("KWD", 1000), ("ISK", 100_000), ("UGX", 100_000)],
 )
 def test_amount_is_sent_in_the_processors_unit(payment_gateway, sandbox, currency, expected_amount):
     intent = create_intent(payment_gateway, amount_cents=1000, currency=currency)

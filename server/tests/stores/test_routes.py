@@ -97,6 +97,7 @@ def test_phone_is_stored_in_e164(client, point, phone, expected_phone):
         ({"point": {"lat": 91, "lng": 0}}, {"point": "outOfRange"}),
         ({"point": MID_PACIFIC}, {"point": "unknownLocation"}),
         ({"point": KUWAIT_CITY}, {"countryCode": "unsupportedCurrency"}),
+        ({"countryCode": "VE"}, {"countryCode": "unsupportedCurrency"}),
         ({"countryCode": "ZZ"}, {"countryCode": "unsupportedCurrency"}),
         ({"point": BERLIN, "countryCode": "US"}, {"timeZone": "required"}),
         ({"timeZone": "Mars/Olympus"}, {"timeZone": "invalid"}),

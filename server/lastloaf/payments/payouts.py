@@ -7,7 +7,7 @@ from lastloaf.database import db
 from lastloaf.errors import ConflictError
 from lastloaf.gateways import get_gateways
 from lastloaf.notifications.events import emit_store_update
-from lastloaf.stores.lifecycle import activate_store
+from lastloaf.stores.lifecycle import activate_store, deactivate_store
 from lastloaf.stores.models import Store, StoreStatus
 from lastloaf.stores.queries import lock_store_for_editing
 
@@ -43,14 +43,15 @@ def create_payout_account(store: Store, contact_email: str) -> str:
 
 
 def sync_payouts(store: Store) -> None:
-    """Activate a draft store if the processor reports its payout account as ready."""
+    """Make the store active while its payout account is ready, and a draft while it is not."""
     db.session.commit()
-    if store.status is not StoreStatus.DRAFT or store.payout_account_id is None:
+    if store.status is StoreStatus.SUSPENDED or store.payout_account_id is None:
         return
-    if get_gateways().payment.is_payout_account_ready(store.payout_account_id):
-        if activate_store(store):
-            emit_store_update(store.id, store.owner_id)
-        db.session.commit()
+    is_ready = get_gateways().payment.is_payout_account_ready(store.payout_account_id)
+    has_changed = activate_store(store) if is_ready else deactivate_store(store)
+    if has_changed:
+        emit_store_update(store.id, store.owner_id)
+    db.session.commit()
 
 
 def sync_payout_account(payout_account_id: str) -> None:

@@ -30,7 +30,7 @@ def start_payout_onboarding(store_id: UUID) -> dict[str, str]:
 @limit_per_account("60/minute", per_address="600/minute")
 @blueprint.response(200, OwnStoreSchema)
 def sync_payouts(store_id: UUID) -> Store:
-    """Read the payout account from the processor, and activate a draft store if it is ready."""
+    """Read the payout account from the processor. The store is active only while it is ready."""
     store = get_owned_store(store_id, get_current_user())
     payouts.sync_payouts(store)
     return store

@@ -13,6 +13,15 @@ def activate_store(store: Store) -> bool:
     return True
 
 
+def deactivate_store(store: Store) -> bool:
+    """Make an active store a draft and return whether it changed. Open orders continue."""
+    lock_store(store)
+    if store.status is not StoreStatus.ACTIVE:
+        return False
+    store.status = StoreStatus.DRAFT
+    return True
+
+
 def suspend_store(store: Store) -> None:
     """Hide the store's offers and stop its schedules. Open orders continue."""
     lock_store(store)

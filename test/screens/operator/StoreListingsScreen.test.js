@@ -102,10 +102,13 @@ test('a cancelled deletion sends no request', async () => {
 });
 
 test.each([
-  ['draft', 'Your store isn’t open yet'],
-  ['suspended', 'Your store is suspended'],
-])('a %s store is told why it cannot sell', async (status, title) => {
-  await renderListings({ ownStore: buildOwnStore({ status }) });
+  ['draft', 'Your store isn’t open yet', false],
+  ['draft', 'Your payouts need attention', true],
+  ['suspended', 'Your store is suspended', true],
+])('a %s store is told "%s"', async (status, title, hasPayoutAccount) => {
+  await renderListings({
+    ownStore: buildOwnStore({ status, hasPayoutAccount }),
+  });
 
   expect(await screen.findByText(title)).toBeTruthy();
 });

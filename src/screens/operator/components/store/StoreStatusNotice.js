@@ -14,12 +14,14 @@ const StoreStatusNotice = () => {
   const { data: store } = useOwnStore();
 
   if (store.status === 'draft') {
+    // Onboarding is unfinished, or the processor has restricted the account since.
+    const reason = store.hasPayoutAccount ? 'payoutsPending' : 'draft';
     return (
       <Notice
         tone="warning"
         icon="bank-outline"
-        title={t('status.draftTitle')}
-        message={t('status.draftMessage')}
+        title={t(`status.${reason}Title`)}
+        message={t(`status.${reason}Message`)}
         actionTitle={t('payouts.start')}
         onActionPress={() => navigation.navigate('StoreSetup')}
       />

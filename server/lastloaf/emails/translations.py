@@ -1,4 +1,4 @@
-"""Translated text for emails, push messages and link pages."""
+"""Translated text for emails, push messages, link pages and exports."""
 
 import tomllib
 from enum import StrEnum

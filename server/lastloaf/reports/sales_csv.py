@@ -4,15 +4,12 @@ import csv
 import io
 
 from lastloaf.database import db
+from lastloaf.emails.translations import translate
 from lastloaf.money import convert_to_major_units
 from lastloaf.orders.models import Order
 from lastloaf.orders.queries import select_orders
 from lastloaf.reports.sales import SalesPeriod
 
-COLUMN_NAMES = {
-    "en": "Date,Time,Order,Status,Items,Currency,Gross,Refunded,Fee,Net",
-    "es": "Fecha,Hora,Pedido,Estado,Artículos,Moneda,Bruto,Reembolsado,Comisión,Neto",
-}
 BATCH_SIZE = 500
 
 
@@ -25,13 +22,13 @@ def build_sales_csv(period: SalesPeriod, language: str) -> bytes:
     )
     output = io.StringIO()
     writer = csv.writer(output)
-    writer.writerow(COLUMN_NAMES[language].split(","))
-    writer.writerows(build_row(order, period) for order in orders)
+    writer.writerow(translate(language, "sales_csv.header").split(","))
+    writer.writerows(build_row(order, period, language) for order in orders)
     # Excel reads a file as UTF-8 only if it starts with a byte order mark.
     return output.getvalue().encode("utf-8-sig")
 
 
-def build_row(order: Order, period: SalesPeriod) -> list[object]:
+def build_row(order: Order, period: SalesPeriod, language: str) -> list[object]:
     assert order.paid_at is not None
     paid_at = order.paid_at.astimezone(period.store.zone_info)
     settlement = order.settlement
@@ -45,7 +42,7 @@ def build_row(order: Order, period: SalesPeriod) -> list[object]:
         paid_at.date().isoformat(),
         paid_at.strftime("%H:%M"),
         order.number,
-        order.status,
+        translate(language, f"order_statuses.{order.status}"),
         describe_items(order),
         order.currency,
         *(convert_to_major_units(amount_cents, order.currency) for amount_cents in amounts_cents),

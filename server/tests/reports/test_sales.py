@@ -130,6 +130,12 @@ def test_csv_writes_a_zero_decimal_currency_without_decimals(client):
     assert get_csv_rows(client, store)[0]["Gross"] == "1000"
 
 
+def test_csv_names_each_status_as_the_app_does(client, store_with_sales):
+    statuses = {row["Status"] for row in get_csv_rows(client, store_with_sales)}
+
+    assert statuses >= {"Collected", "Not collected", "Rejected"}
+
+
 def test_csv_starts_with_a_byte_order_mark(client):
     assert get_sales(client, create_store(), "sales.csv").data.startswith(b"\xef\xbb\xbf")
 

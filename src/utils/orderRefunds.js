@@ -15,8 +15,5 @@ export const getRefundedCents = order =>
     .filter(refund => refund.status !== 'failed')
     .reduce((sum, refund) => sum + refund.amountCents, 0);
 
-/** A voided order is refundable only while its refund has failed. */
 export const getRefundableCents = order =>
-  isOrderSold(order) || order.refunds.length > 0
-    ? order.totalCents - getRefundedCents(order)
-    : 0;
+  order.totalCents - getRefundedCents(order);

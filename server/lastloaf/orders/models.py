@@ -142,6 +142,14 @@ class Order(Entity):
         return self.total_cents - self.refunded_cents if self.charged_at else 0
 
     @property
+    def owed_cents(self) -> int:
+        """Return what the buyer should have got back but has not, because a refund failed."""
+        if self.status in VOID_STATUSES:
+            return self.refundable_cents
+        missing_cents = sum(item.refunded_quantity * item.unit_price_cents for item in self.items)
+        return missing_cents - self.refunded_cents
+
+    @property
     def settlement(self) -> Settlement:
         return Settlement(self.total_cents, self.fee_cents, self.refunded_cents)
 

@@ -23,6 +23,14 @@ def refund_order(order_id: UUID, reason: str) -> Order:
     return refunds.refund_by_support(queries.get_order(order_id), reason)
 
 
+@blueprint.post("/orders/<uuid:order_id>/resend-refund")
+@role_required(Role.SUPPORT)
+@blueprint.response(200, SupportOrderSchema)
+def resend_refund(order_id: UUID) -> Order:
+    """Refund `owedCents`, the amount of the order's failed refunds, without changing its status."""
+    return refunds.resend_failed_refunds(queries.get_order(order_id))
+
+
 @blueprint.post("/orders/<uuid:order_id>/missing-items")
 @login_required
 @blueprint.arguments(MissingItemsSchema, as_kwargs=True)

@@ -9,7 +9,7 @@ from lastloaf.errors import ConflictError, InvalidFieldError
 from lastloaf.notifications.models import NotificationKind
 from lastloaf.orders.locks import lock_order
 from lastloaf.orders.messages import announce_order, notify_buyer, notify_operator
-from lastloaf.orders.models import VOID_STATUSES, Order, OrderItem
+from lastloaf.orders.models import Order, OrderItem
 from lastloaf.orders.transitions import OrderAction, apply_transition, check_transition
 from lastloaf.payments.models import RefundActor
 from lastloaf.payments.refunds import add_refund
@@ -59,12 +59,19 @@ def refund_and_notify(
 def refund_by_support(order: Order, reason: str) -> Order:
     """Refund all that is left of `order`, and commit."""
     lock_order(order)
-    if order.status in VOID_STATUSES and order.refundable_cents:
-        # An earlier refund failed. The agent sends it again, and the status stays.
-        announce_order(order)
-    else:
-        apply_transition(order, OrderAction.REFUND_BY_SUPPORT)
+    apply_transition(order, OrderAction.REFUND_BY_SUPPORT)
     refund_and_notify(order, RefundActor.SUPPORT, reason)
+    db.session.commit()
+    return order
+
+
+def resend_failed_refunds(order: Order) -> Order:
+    """Refund what the failed refunds of `order` left owing, and commit. The status stays."""
+    lock_order(order)
+    if not order.owed_cents:
+        raise ConflictError(f"order {order.id} has no failed refund to send", code="noFailedRefund")
+    refund_and_notify(order, RefundActor.SUPPORT, amount_cents=order.owed_cents)
+    announce_order(order)
     db.session.commit()
     return order
 

@@ -79,6 +79,7 @@ class OrderBuyerSchema(ResponseSchema):
 
 class SupportOrderSchema(OrderSchema):
     buyer = fields.Nested(OrderBuyerSchema, allow_none=True)
+    owed_cents = fields.Integer()
 
 
 class PaymentSessionSchema(ResponseSchema):

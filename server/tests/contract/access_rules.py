@@ -76,7 +76,7 @@ RULES_WITH_OPERATION_IDS = [
     (Rule((Actor.BUYER, Actor.SUPPORT)), "getThread listMessages sendMessage"),
     (
         Rule((Actor.SUPPORT,), HTTPStatus.FORBIDDEN),
-        "refundOrder closeThread listInboxThreads searchOrders getSupportOrder",
+        "refundOrder resendRefund closeThread listInboxThreads searchOrders getSupportOrder",
     ),
 ]
 RULES = {
@@ -84,3 +84,11 @@ RULES = {
     for rule, operation_ids in RULES_WITH_OPERATION_IDS
     for operation_id in operation_ids.split()
 }
+
+
+def choose_actor(operation_id: str) -> Actor:
+    """Return an actor whose request reaches the operation's own logic."""
+    if operation_id == "createStore":
+        return Actor.OTHER_BUYER
+    allowed_actors = RULES[operation_id].allowed_actors or (Actor.BUYER,)
+    return Actor.BUYER if Actor.BUYER in allowed_actors else allowed_actors[0]

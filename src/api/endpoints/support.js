@@ -54,6 +54,10 @@ const supportApi = api.injectEndpoints({
         buildPost(`/orders/${orderId}/refund`, { reason }),
       invalidatesTags: (_result, _error, { orderId }) => getOrderTags(orderId),
     }),
+    resendRefund: build.mutation({
+      query: orderId => buildPost(`/orders/${orderId}/resend-refund`),
+      invalidatesTags: (_result, _error, orderId) => getOrderTags(orderId),
+    }),
   }),
 });
 
@@ -68,4 +72,5 @@ export const {
   useSearchSupportOrdersInfiniteQuery,
   useGetSupportOrderQuery,
   useRefundOrderMutation,
+  useResendRefundMutation,
 } = supportApi;

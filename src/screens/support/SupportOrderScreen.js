@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetSupportOrderQuery } from '../../api';
-import {
-  Button,
-  Card,
-  InfoRow,
-  MenuRow,
-  QueryState,
-  Screen,
-} from '../../components';
+import { Card, InfoRow, MenuRow, QueryState, Screen } from '../../components';
 import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
 import OrderFactsCard from '../../components/orders/OrderFactsCard';
 import OrderItemList from '../../components/orders/OrderItemList';
@@ -16,7 +9,8 @@ import OrderTimeline from '../../components/orders/OrderTimeline';
 import RefundList from '../../components/orders/RefundList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { getRefundableCents, isOrderSold } from '../../utils/orderRefunds';
+import { isOrderSold } from '../../utils/orderRefunds';
+import RefundActions from './components/orders/RefundActions';
 import RefundOrderSheet from './components/orders/RefundOrderSheet';
 
 const SupportOrderScreen = ({ route }) => {
@@ -39,14 +33,10 @@ const SupportOrderScreen = ({ route }) => {
       onRefresh={orderQuery.refetch}
       footer={
         order &&
-        getRefundableCents(order) > 0 && (
-          <Button
-            title={
-              isOrderSold(order) ? t('refund.action') : t('refund.retryAction')
-            }
-            icon="cash-refund"
-            disabled={!isOnline}
-            onPress={() => setSheet('refund')}
+        (isOrderSold(order) || order.owedCents > 0) && (
+          <RefundActions
+            order={order}
+            onRefundPress={() => setSheet('refund')}
           />
         )
       }

@@ -29,16 +29,20 @@ test('a full refund covers what is not yet refunded, with a reason', async () =>
   });
 });
 
-test('a failed refund can be sent again', async () => {
-  await renderOrder({
-    status: 'rejected',
-    refunds: [buildRefund({ status: 'failed' })],
-  });
+test.each(['rejected', 'completed'])(
+  'a failed refund of a %s order can be sent again',
+  async status => {
+    fakeApi.on(
+      'POST /orders/{id}/resend-refund',
+      buildSupportOrder({ status }),
+    );
+    await renderOrder({ status, owedCents: 499 });
 
-  expect(
-    screen.getByRole('button', { name: 'Send the refund again' }),
-  ).toBeEnabled();
-});
+    fireEvent.press(screen.getByRole('button', { name: 'Send $4.99 again' }));
+
+    expect(await screen.findByText('Refund of $4.99 sent')).toBeOnTheScreen();
+  },
+);
 
 test.each([
   ['refunded in full', { status: 'refunded', refunds: [buildRefund()] }],

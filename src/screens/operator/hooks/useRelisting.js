@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRelistListingsMutation } from '../../../api';
 import { endsAfterUseBy } from '../forms/windowForm';
-import { useMutationToast } from './useMutationToast';
+import { useMutationToast } from '../../../hooks/useMutationToast';
 
 const PRESELECTED_COUNT = 6;
 

@@ -15,7 +15,7 @@ import {
   toScheduleBody,
   toScheduleValues,
 } from '../forms/scheduleForm';
-import { useMutationToast } from './useMutationToast';
+import { useMutationToast } from '../../../hooks/useMutationToast';
 
 export const useScheduleForm = ({ store, listing, schedule }) => {
   const { t } = useTranslation('storeListings');

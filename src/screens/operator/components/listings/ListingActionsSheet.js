@@ -12,7 +12,7 @@ import {
   useDialog,
 } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useMutationToast } from '../../hooks/useMutationToast';
+import { useMutationToast } from '../../../../hooks/useMutationToast';
 
 const ListingActionsSheet = ({ listing, store, onClose }) => {
   const { t } = useTranslation('storeListings');

@@ -16,7 +16,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { getStoreDate } from '../../../../utils/storeHours';
 import { WEEKDAYS } from '../../forms/scheduleForm';
 import { toPickupWindow } from '../../forms/windowForm';
-import { useMutationToast } from '../../hooks/useMutationToast';
+import { useMutationToast } from '../../../../hooks/useMutationToast';
 import ItemSummary from '../listings/ItemSummary';
 
 const ScheduleCard = ({ schedule, store }) => {

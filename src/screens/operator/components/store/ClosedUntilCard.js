@@ -6,7 +6,7 @@ import { AppText, Button, Card, DateTimeField } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { getStoreDate, isStoreClosed } from '../../../../utils/storeHours';
 import { addDays, toInstant } from '../../../../utils/wallTime';
-import { useMutationToast } from '../../hooks/useMutationToast';
+import { useMutationToast } from '../../../../hooks/useMutationToast';
 
 const getStartOfTomorrow = store =>
   new Date(

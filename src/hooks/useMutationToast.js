@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../../components';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { translateFieldError } from '../../../utils/forms';
+import { useToast } from '../components/overlays/ToastProvider';
+import { translateFieldError } from '../utils/forms';
+import { useErrorMessage } from './useErrorMessage';
 
 /** For mutations without a form, whose field errors have nowhere else to appear. */
 export const useMutationToast = () => {

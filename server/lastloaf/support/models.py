@@ -77,3 +77,8 @@ class SupportThread(Entity):
     last_message: Mapped[SupportMessage | None] = relationship(
         primaryjoin=build_last_message_condition, lazy="joined", viewonly=True
     )
+
+    @property
+    def is_store_order(self) -> bool:
+        """Return whether the user sold the thread's order rather than bought it."""
+        return self.order is not None and self.order.buyer_id != self.user_id

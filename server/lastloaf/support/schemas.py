@@ -32,6 +32,7 @@ class ThreadSchema(ResponseSchema):
     id = fields.UUID()
     status = fields.Enum(ThreadStatus, by_value=fields.String)
     order = fields.Nested(ThreadOrderSchema, allow_none=True)
+    is_store_order = fields.Boolean()
     user = fields.Nested(ThreadUserSchema, allow_none=True)
     last_message = fields.Nested(MessageSchema, allow_none=True)
     updated_at = UtcDateTime()

@@ -130,5 +130,14 @@ def test_operator_has_a_separate_thread_about_an_order(client, user):
     assert start_thread(client, order.store.owner, orderId=order.id) != buyer_thread_path
 
 
+def test_thread_tells_a_sale_from_a_purchase(client, user):
+    order = create_pending_order(buyer=user)
+
+    buyer_thread = post_thread(client, user, orderId=order.id).json
+    operator_thread = post_thread(client, order.store.owner, orderId=order.id).json
+
+    assert (buyer_thread["isStoreOrder"], operator_thread["isStoreOrder"]) == (False, True)
+
+
 def test_thread_cannot_link_the_order_of_another_user(client, user):
     assert post_thread(client, user, orderId=create_pending_order().id).status_code == 404

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScrollBody } from '../../components';
+import { EmptyState, Notice, Screen, ScrollBody } from '../../components';
 import Composer from './components/threads/Composer';
 import MessageList from './components/threads/MessageList';
 import ThreadHeader from './components/threads/ThreadHeader';
@@ -21,7 +21,13 @@ const SupportThreadScreen = ({ route }) => {
   return (
     <Screen
       header={<ThreadHeader conversation={conversation} />}
-      footer={<Composer onSend={handleSend} />}
+      footer={
+        conversation.thread?.user === null ? (
+          <Notice tone="info" message={t('composer.deletedUser')} />
+        ) : (
+          <Composer onSend={handleSend} />
+        )
+      }
       offlineMessage={t('composer.offline')}
       isScrollable={false}
     >

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { selectPendingPath } from '../../../src/redux/linkSlice';
 import SupportThreadScreen from '../../../src/screens/support/SupportThreadScreen';
 import {
   buildId,
@@ -75,6 +76,23 @@ test('a system message is shown as text, not as its code', async () => {
 
   await expectText(/A refund for this order didn’t go through/);
 });
+
+test.each([
+  ['bought', false, `orders/${order.id}`],
+  ['sold', true, `store-orders/${order.id}`],
+])(
+  'an operator opens an order that they %s',
+  async (_action, isStoreOrder, expectedPath) => {
+    const { store } = await renderThread(
+      { order, isStoreOrder },
+      { mode: 'operator' },
+    );
+
+    await pressButton(/Order 1042/);
+
+    expect(selectPendingPath(store.getState())).toBe(expectedPath);
+  },
+);
 
 describe('composer', () => {
   test('a failed send keeps the draft', async () => {
@@ -153,5 +171,12 @@ describe('agent view', () => {
     await renderThread({ user: null }, agentOptions);
 
     await expectText('Deleted account');
+  });
+
+  test('a thread without a user takes no reply', async () => {
+    await renderThread({ user: null }, agentOptions);
+
+    await expectText(/nobody would read a reply/);
+    expect(screen.queryByLabelText('Message')).toBeNull();
   });
 });

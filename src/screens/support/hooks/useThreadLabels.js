@@ -19,6 +19,6 @@ export const useThreadLabels = ({ thread, side }) => {
       : t('subject.general'),
     getAuthorName,
     getMessageText: ({ authorRole, body }) =>
-      authorRole === 'system' ? t(`systemMessages.${body}`) : body,
+      authorRole === 'system' ? t(`systemMessages.${side}.${body}`) : body,
   };
 };

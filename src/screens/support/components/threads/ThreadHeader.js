@@ -49,7 +49,7 @@ const ThreadHeader = ({ conversation }) => {
       }
     >
       {thread?.order && !isKeyboardVisible && (
-        <ThreadOrderCard order={thread.order} />
+        <ThreadOrderCard thread={thread} />
       )}
     </Header>
   );

@@ -1,44 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { Card, InfoRow, MenuRow } from '../../../../components';
-import { selectMode, selectRoles } from '../../../../redux/sessionSlice';
+import { Card, MenuRow } from '../../../../components';
+import { linkReceived } from '../../../../redux/linkSlice';
+import { selectMode } from '../../../../redux/sessionSlice';
 import { radii, spacing } from '../../../../theme';
 
-const selectOrderRouteName = state => {
-  const mode = selectMode(state);
-  if (mode === 'support') {
-    return 'SupportOrder';
-  }
-  // An operator's thread does not tell whether they bought or sold the order.
-  return selectRoles(state).includes('operator') ? null : 'OrderDetail';
-};
-
-const ThreadOrderCard = ({ order }) => {
+const ThreadOrderCard = ({ thread: { order, isStoreOrder } }) => {
   const { t } = useTranslation('support');
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const routeName = useSelector(selectOrderRouteName);
-  const rowProps = {
-    icon: 'receipt-text-outline',
-    title: t('subject.order', { number: order.number }),
-    subtitle: order.storeName,
+  const isSupportMode = useSelector(selectMode) === 'support';
+
+  const openOrder = () => {
+    if (isSupportMode) {
+      navigation.navigate('SupportOrder', { orderId: order.id }, { pop: true });
+    } else {
+      // A link switches between buyer and store mode if the order needs it.
+      const path = isStoreOrder ? 'store-orders' : 'orders';
+      dispatch(linkReceived(`${path}/${order.id}`));
+    }
   };
 
   return (
     <Card style={styles.card}>
-      {routeName ? (
-        <MenuRow
-          {...rowProps}
-          accessibilityHint={t('thread.viewOrder')}
-          onPress={() =>
-            navigation.navigate(routeName, { orderId: order.id }, { pop: true })
-          }
-        />
-      ) : (
-        <InfoRow {...rowProps} />
-      )}
+      <MenuRow
+        icon="receipt-text-outline"
+        title={t('subject.order', { number: order.number })}
+        subtitle={order.storeName}
+        accessibilityHint={t('thread.viewOrder')}
+        onPress={openOrder}
+      />
     </Card>
   );
 };

@@ -22,11 +22,25 @@ export const setSimulatedOffline = (deviceWindow, isOffline) =>
     new CustomEvent(SIMULATED_OFFLINE_EVENT, { detail: isOffline }),
   );
 
+/** Fails this frame's requests while it is offline. The app closes its own socket. */
+const blockRequestsWhileOffline = () => {
+  let isOffline = false;
+  window.addEventListener(SIMULATED_OFFLINE_EVENT, event => {
+    isOffline = event.detail;
+  });
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    open(method, url, ...options) {
+      super.open(method, isOffline ? 'about:invalid' : url, ...options);
+    }
+  };
+};
+
 /** Adapts `services` to one of several phones on the preview page. */
 export const createDeviceServices = (services, deviceName) => {
   window.addEventListener('pointerdown', () => setFocusedDevice(deviceName), {
     capture: true,
   });
+  blockRequestsWhileOffline();
 
   return {
     ...services,

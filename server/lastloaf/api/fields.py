@@ -13,6 +13,7 @@ ValueT = TypeVar("ValueT")
 # Time zone conversion and date arithmetic overflow near the ends of datetime's range.
 MIN_YEAR = 2000
 MAX_YEAR = 2100
+COORDINATE_DECIMAL_COUNT = 20
 
 
 class CodedMessage(str):
@@ -66,3 +67,10 @@ class UtcDateTime(fields.AwareDateTime):
             message = f"year {instant.year} is not between {MIN_YEAR} and {MAX_YEAR}"
             raise ValidationError(CodedMessage("outOfRange", message))
         return instant.astimezone(UTC)
+
+
+class Coordinate(fields.Float):
+    """Degrees. A vanishingly small value becomes 0, as squaring it underflows in PostgreSQL."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> float:
+        return round(super()._deserialize(value, attr, data, **kwargs), COORDINATE_DECIMAL_COUNT)

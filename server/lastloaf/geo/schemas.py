@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import fields, post_load, validate
 
-from lastloaf.api.fields import Length, Range, Text
+from lastloaf.api.fields import Coordinate, Length, Range, Text
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.geo.countries import get_country_name
 from lastloaf.geo.models import Postcode, Town
@@ -10,8 +10,8 @@ from lastloaf.geo.points import Point
 
 
 class PointSchema(BaseSchema):
-    lat = fields.Float(required=True, validate=Range(-90, 90))
-    lng = fields.Float(required=True, validate=Range(-180, 180))
+    lat = Coordinate(required=True, validate=Range(-90, 90))
+    lng = Coordinate(required=True, validate=Range(-180, 180))
 
     @post_load
     def build_point(self, data: dict[str, float], **kwargs: Any) -> Point:

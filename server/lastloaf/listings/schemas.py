@@ -8,7 +8,7 @@ from marshmallow.validate import OneOf
 from webargs.fields import DelimitedList
 
 from lastloaf.accounts.allergens import Allergen
-from lastloaf.api.fields import CodedMessage, Length, Range, Text, UtcDateTime
+from lastloaf.api.fields import CodedMessage, Coordinate, Length, Range, Text, UtcDateTime
 from lastloaf.api.pagination import PageQuerySchema, build_page_schema
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.geo.schemas import PointSchema
@@ -27,8 +27,8 @@ def build_choice_field(choices: type[StrEnum]) -> fields.String:
 
 
 class OptionalOriginQuerySchema(BaseSchema):
-    lat = fields.Float(validate=Range(-90, 90))
-    lng = fields.Float(validate=Range(-180, 180))
+    lat = Coordinate(validate=Range(-90, 90))
+    lng = Coordinate(validate=Range(-180, 180))
 
     @validates_schema
     def require_both_coordinates(self, data: dict[str, Any], **kwargs: Any) -> None:
@@ -46,8 +46,8 @@ class OffersQuerySchema(OptionalOriginQuerySchema, AllergenFilterQuerySchema):
 
 
 class AreaQuerySchema(BaseSchema):
-    lat = fields.Float(required=True, validate=Range(-90, 90))
-    lng = fields.Float(required=True, validate=Range(-180, 180))
+    lat = Coordinate(required=True, validate=Range(-90, 90))
+    lng = Coordinate(required=True, validate=Range(-180, 180))
     radius_km = fields.Float(load_default=DEFAULT_RADIUS_KM, validate=Range(0.1, MAX_RADIUS_KM))
 
 

@@ -1,4 +1,4 @@
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import event
@@ -19,3 +19,9 @@ def record_statements() -> Iterator[list[str]]:
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", append_statement)
+
+
+def count_statements(function: Callable[..., object], *args: object, **kwargs: object) -> int:
+    with record_statements() as statements:
+        function(*args, **kwargs)
+    return len(statements)

@@ -22,10 +22,11 @@ IDEMPOTENCY_HEADERS = {"Idempotency-Key": "key"}
 class Operation:
     method: str
     path: str
+    definition: dict[str, Any]
 
 
 OPERATIONS = {
-    definition["operationId"]: Operation(method.upper(), path)
+    definition["operationId"]: Operation(method.upper(), path, definition)
     for path, definitions in OPENAPI["paths"].items()
     for method, definition in definitions.items()
     if method != "parameters"

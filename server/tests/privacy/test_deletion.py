@@ -3,14 +3,19 @@ from sqlalchemy import select
 
 from lastloaf.database import db
 from lastloaf.listings.models import ListingStatus, Photo
+from lastloaf.listings.tasks import delete_expired_photos
 from lastloaf.orders.models import OPEN_STATUSES, CancelReason, OrderStatus
 from lastloaf.schedules.models import Schedule
 from lastloaf.stores.models import StoreStatus
-from tests.accounts.factories import build_auth_headers, create_user
+from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.accounts.helpers import sign_in_by_email_link
 from tests.database_helpers import list_tables_containing
 from tests.listings.factories import create_listing
-from tests.orders.factories import create_order_in_status, create_pending_order
+from tests.listings.helpers import upload_photo
+from tests.orders.factories import create_order_in_status, create_paid_order, create_pending_order
+from tests.orders.helpers import post_action
+from tests.outages import simulate_broker_outage
+from tests.stores.factories import create_store
 
 PARTICIPANTS = [
     pytest.param(lambda order: order.buyer, id="buyer"),
@@ -39,6 +44,29 @@ def test_photo_files_are_removed(client, config, active_user):
     delete_account(client, active_user)
 
     assert list(config.photo_directory.rglob(file_pattern)) == []
+
+
+@pytest.mark.parametrize("action", ["reject", "refund"])
+def test_reason_that_names_the_buyer_is_in_no_table(client, action):
+    order = create_paid_order()
+    user = order.store.owner if action == "reject" else create_agent()
+    post_action(client, order, action, user, reason="Wilhelmina phoned")
+    assert list_tables_containing("Wilhelmina")
+
+    delete_account(client, order.buyer)
+
+    assert list_tables_containing("Wilhelmina") == []
+
+
+def test_unused_photo_is_removed_by_beat_after_a_broker_outage(client):
+    owner = create_store().owner
+    photo_url = upload_photo(client, owner).json["url"]
+
+    with simulate_broker_outage():
+        delete_account(client, owner)
+    delete_expired_photos()
+
+    assert client.get(photo_url).status_code == 404
 
 
 def test_schedules_are_removed(client, active_user):

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { useGetMeQuery } from '../api';
 import { useCheckoutRecovery } from '../hooks/lifecycle/useCheckoutRecovery';
+import { useDevicePlace } from '../hooks/lifecycle/useDevicePlace';
 import { useDeviceRegistration } from '../hooks/lifecycle/useDeviceRegistration';
 import { useIncomingLinks } from '../hooks/lifecycle/useIncomingLinks';
 import { useLanguageSync } from '../hooks/lifecycle/useLanguageSync';
@@ -18,6 +19,7 @@ const AppLifecycle = () => {
   // Each response updates the session's user and refreshes a stale token.
   useGetMeQuery(undefined, { skip: !isSignedIn });
   useLanguageSync();
+  useDevicePlace();
   useDeviceRegistration();
   useLiveUpdates();
   useCheckoutRecovery();

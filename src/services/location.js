@@ -11,8 +11,11 @@ const STATUS_BY_ERROR_CODE = {
   [PositionError.TIMEOUT]: 'timeout',
 };
 
-/** Reads the position once. The caller requests the permission first. */
-export const getCurrentPosition = () =>
+/**
+ * Reads the position once. The caller requests the permission first.
+ * With `canPrompt`, Android offers to turn on location services that are off.
+ */
+export const getCurrentPosition = ({ canPrompt = true } = {}) =>
   new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -22,6 +25,6 @@ export const getCurrentPosition = () =>
         }),
       ({ code }) =>
         resolve({ status: STATUS_BY_ERROR_CODE[code] ?? 'unavailable' }),
-      POSITION_OPTIONS,
+      { ...POSITION_OPTIONS, showLocationDialog: canPrompt },
     );
   });

@@ -10,6 +10,7 @@ from lastloaf.listings.models import DietTag, ExpiryType
 from lastloaf.listings.schemas import build_choice_field
 from lastloaf.orders.models import CancelReason, OrderStatus
 from lastloaf.payments.schemas import RefundSchema
+from lastloaf.stores.phones import format_phone
 
 
 class OrderItemSchema(ResponseSchema):
@@ -40,6 +41,9 @@ class PickupLocationSchema(ResponseSchema):
     address = fields.String()
     point = fields.Nested(PointSchema)
     phone = fields.String()
+    formatted_phone = fields.Function(
+        lambda store: format_phone(store["phone"]), metadata={"type": "string"}
+    )
     time_zone = fields.String()
     pickup_instructions = fields.String()
 

@@ -25,3 +25,10 @@ def normalize_phone(phone: str, country_code: str) -> str:
     if possibility != phonenumbers.ValidationResult.IS_POSSIBLE:
         raise error
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def format_phone(phone: str) -> str:
+    """Group the digits of the E.164 number `phone`. A closed store's phone is empty."""
+    return phone and phonenumbers.format_number(
+        phonenumbers.parse(phone), phonenumbers.PhoneNumberFormat.INTERNATIONAL
+    )

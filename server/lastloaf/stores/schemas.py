@@ -11,6 +11,7 @@ from lastloaf.config import get_config
 from lastloaf.currencies import get_minimum_total_cents
 from lastloaf.geo.schemas import PointSchema
 from lastloaf.stores.models import Store, StoreStatus, StoreType
+from lastloaf.stores.phones import format_phone
 
 
 class TimeOfDayField(fields.Time):
@@ -64,6 +65,9 @@ class StoreSchema(ResponseSchema):
     address = fields.String()
     point = fields.Nested(PointSchema)
     phone = fields.String()
+    formatted_phone = fields.Function(
+        lambda store: format_phone(store.phone), metadata={"type": "string"}
+    )
     country_code = fields.String()
     time_zone = fields.String()
     currency = fields.String()

@@ -87,6 +87,10 @@ def test_phone_is_stored_in_e164(client, point, phone, expected_phone):
     assert post_store(client, point=point, phone=phone).json["phone"] == expected_phone
 
 
+def test_phone_is_grouped_for_display(client):
+    assert post_store(client, phone="4155550132").json["formattedPhone"] == "+1 415-555-0132"
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_fields"),
     [

@@ -31,6 +31,7 @@ export const toStoreValues = store => ({
   ...Object.fromEntries(
     Object.keys(EMPTY_STORE_VALUES).map(name => [name, store[name]]),
   ),
+  phone: store.formattedPhone,
   locatedAddress: store.address,
   isPinConfirmed: true,
 });

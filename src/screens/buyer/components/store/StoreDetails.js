@@ -15,11 +15,15 @@ const StoreDetails = ({ store }) => {
       <SectionTitle title={t('store.about')} />
       <Card>
         <PinMap point={store.point} address={address} />
-        <InfoRow icon="map-marker-outline" title={address} />
+        <InfoRow
+          icon="map-marker-outline"
+          title={t('store.address')}
+          subtitle={address}
+        />
         <InfoRow
           icon="clock-outline"
-          title={`${formatWallTime(store.defaultPickupStart)}–${formatWallTime(store.defaultPickupEnd)}`}
-          subtitle={t('store.usualPickup')}
+          title={t('store.usualPickup')}
+          subtitle={`${formatWallTime(store.defaultPickupStart)}–${formatWallTime(store.defaultPickupEnd)}`}
         />
         {pickupInstructions ? (
           <InfoRow
@@ -32,7 +36,7 @@ const StoreDetails = ({ store }) => {
           <MenuRow
             icon="phone-outline"
             title={t('store.call')}
-            subtitle={phone}
+            subtitle={store.formattedPhone}
             onPress={() => openUrl(`tel:${phone}`)}
           />
         ) : null}

@@ -1,4 +1,7 @@
+from datetime import timedelta
 from uuid import UUID
+
+from sqlalchemy import exists, select
 
 from lastloaf.database import db, get_current_time
 from lastloaf.listings.models import Listing
@@ -13,6 +16,9 @@ from lastloaf.schedules.occurrences import (
 )
 from lastloaf.schedules.queries import lock_schedule
 from lastloaf.stores.windows import MIN_PICKUP_LEAD_TIME, PickupWindow
+
+# The longest window that the app can enter, on the day when daylight saving ends.
+MAX_WINDOW_DURATION = timedelta(hours=25)
 
 
 def process_schedule(schedule_id: UUID) -> None:
@@ -43,11 +49,18 @@ def publish_occurrence(schedule: Schedule) -> None:
 
 
 def is_published_during(listing: Listing, window: PickupWindow) -> bool:
-    return (
-        listing.published_at is not None
-        and listing.pickup_start < window.end
-        and window.start < listing.pickup_end
+    """Return whether the operator has already listed or relisted this title for `window`."""
+    is_published = exists().where(
+        Listing.store_id == listing.store_id,
+        Listing.title == listing.title,
+        Listing.published_at.is_not(None),
+        Listing.deleted_at.is_(None),
+        # The lower bound keeps the index scan off the store's history.
+        Listing.pickup_start > window.start - MAX_WINDOW_DURATION,
+        Listing.pickup_start < window.end,
+        Listing.pickup_end > window.start,
     )
+    return bool(db.session.scalar(select(is_published)))
 
 
 def add_allergens(listing: Listing, previous_copy: Listing) -> None:

@@ -165,6 +165,16 @@ def test_source_already_in_todays_window_is_not_duplicated(post_schedule, run_ta
     assert list_pickup_starts() == ["Sat 17:00Z"]
 
 
+def test_item_relisted_by_hand_is_not_duplicated(post_schedule, run_task_at, listing):
+    post_schedule()
+    pickup_start = datetime.fromisoformat("2027-03-26T17:15Z")
+    create_listing(listing.store, title=listing.title, pickup_start=pickup_start)
+
+    run_task_at(FRIDAY, SATURDAY)
+
+    assert list_pickup_starts() == ["Sat 17:00Z"]
+
+
 def test_allergen_added_to_a_copy_reaches_the_next_copy(post_schedule, run_task_at, send_request):
     post_schedule()
     run_task_at(FRIDAY)

@@ -28,6 +28,10 @@ body.framed > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+body.framed .system-banners {
+  top: 47px;
+}
+
 /* A phone's multiline input grows with its text. */
 body.app textarea {
   field-sizing: content;

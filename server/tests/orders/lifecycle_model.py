@@ -36,6 +36,13 @@ class OrderModel:
         refunded_quantity = self.quantity if is_void and self.is_charged else self.missing_quantity
         return refunded_quantity * PRICE_CENTS
 
+    def list_actions(self, *, is_allowed: bool) -> list[str]:
+        return [
+            action
+            for action, (source_statuses, _) in TRANSITIONS.items()
+            if (self.status in source_statuses) == is_allowed
+        ]
+
 
 @dataclass
 class LifecycleModel:
@@ -46,13 +53,11 @@ class LifecycleModel:
     def add_order(self, quantity: int) -> None:
         self.orders.append(OrderModel(quantity))
 
-    def charge(self, index: int) -> None:
-        # Any other status means that the intent has succeeded or was cancelled.
-        if self.orders[index].status == "pendingPayment":
-            self.orders[index].is_charged = True
-
-    def decline(self, index: int) -> None:
-        self.orders[index].is_declined = True
+    def confirm_payment(self, index: int, *, is_declined: bool) -> None:
+        order = self.orders[index]
+        # Otherwise the intent has already succeeded or was cancelled.
+        if order.status == "pendingPayment" and not order.is_charged:
+            order.is_charged, order.is_declined = not is_declined, is_declined
 
     def sync_payment(self, index: int) -> None:
         order = self.orders[index]
@@ -64,15 +69,6 @@ class LifecycleModel:
             self.quantity_left -= order.quantity
         elif order.is_charged or order.is_declined:
             order.status = "cancelled"
-
-    def list_actions(self, *, is_allowed: bool) -> list[tuple[int, str]]:
-        """Return the (order index, action) pairs that are allowed now, or those that are not."""
-        return [
-            (index, action)
-            for index, order in enumerate(self.orders)
-            for action, (source_statuses, _) in TRANSITIONS.items()
-            if (order.status in source_statuses) == is_allowed
-        ]
 
     def apply_action(self, index: int, action: str) -> None:
         order = self.orders[index]

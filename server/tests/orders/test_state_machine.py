@@ -11,12 +11,11 @@ from hypothesis.stateful import (
     RuleBasedStateMachine,
     initialize,
     invariant,
-    precondition,
     rule,
     run_state_machine_as_test,
 )
 
-from dev.sandbox.cards import DECLINED_CARD
+from dev.sandbox.cards import DECLINED_CARD, SUCCESSFUL_CARD
 from lastloaf.database import db, get_current_time
 from lastloaf.orders.deadlines import DEADLINES, enforce_deadline
 from lastloaf.orders.models import Order
@@ -71,36 +70,27 @@ class OrderLifecycle(RuleBasedStateMachine):
             self.orders.append(create_pending_order(self.listing, quantity))
             self.model.add_order(quantity)
         for index in range(paid_count):
-            self.charge(index)
-            self.sync_payment(index)
+            self.pay(index, is_declined=False, is_synced=True)
 
-    @rule(index=order_indexes)
-    def charge(self, index):
-        charge_card(self.orders[index])
-        self.model.charge(index)
+    @rule(index=order_indexes, is_declined=st.booleans(), is_synced=st.booleans())
+    def pay(self, index, is_declined, is_synced):
+        charge_card(self.orders[index], DECLINED_CARD if is_declined else SUCCESSFUL_CARD)
+        self.model.confirm_payment(index, is_declined=is_declined)
+        if is_synced:
+            assert helpers.post_sync(self.client, self.orders[index]).status_code == 200
+            self.model.sync_payment(index)
 
-    @rule(index=order_indexes)
-    def decline(self, index):
-        charge_card(self.orders[index], DECLINED_CARD)
-        self.model.decline(index)
-
-    @rule(index=order_indexes)
-    def sync_payment(self, index):
-        assert helpers.post_sync(self.client, self.orders[index]).status_code == 200
-        self.model.sync_payment(index)
-
-    @precondition(lambda self: self.model.list_actions(is_allowed=True))
-    @rule(data=st.data(), request_count=st.integers(1, 4))
-    def request_allowed_actions(self, data, request_count):
+    @rule(index=order_indexes, request_count=st.integers(2, 4), data=st.data())
+    def request_allowed_actions(self, index, request_count, data):
         for _ in range(request_count):
-            if actions := self.model.list_actions(is_allowed=True):
-                index, action = data.draw(st.sampled_from(actions))
+            if actions := self.model.orders[index].list_actions(is_allowed=True):
+                action = data.draw(st.sampled_from(actions))
                 assert self.send_request(index, action).status_code == 200
                 self.model.apply_action(index, action)
 
-    @rule(data=st.data())
-    def request_forbidden_action(self, data):
-        index, action = data.draw(st.sampled_from(self.model.list_actions(is_allowed=False)))
+    @rule(index=order_indexes, data=st.data())
+    def request_forbidden_action(self, index, data):
+        action = data.draw(st.sampled_from(self.model.orders[index].list_actions(is_allowed=False)))
         assert self.send_request(index, action).status_code in (404, 409, 422)
 
     @rule(minutes=st.sampled_from([16, 301]))
@@ -130,8 +120,8 @@ def test_server_follows_the_lifecycle_model():
     run_state_machine_as_test(
         seed(1)(OrderLifecycle),
         settings=settings(
-            max_examples=30,
-            stateful_step_count=8,
+            max_examples=25,
+            stateful_step_count=10,
             deadline=None,
             database=None,
             suppress_health_check=[HealthCheck.too_slow],

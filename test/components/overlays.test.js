@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { BottomSheet, Button, useDialog, useToast } from '../../src/components';
 import { renderComponent } from './renderComponent';
 
@@ -16,6 +17,9 @@ const runTrigger = async onPress => {
   await renderComponent(<Trigger onPress={onPress} />);
   await pressButton('Open');
 };
+
+const renderOpenSheet = () =>
+  renderComponent(<BottomSheet isVisible title="Filters" />);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -75,3 +79,33 @@ test.each([
     expect(onClose).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('a dialog hides the screen from screen readers', async () => {
+  await runTrigger(({ dialog }) => dialog.alert({ title: 'Sold out' }));
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+test.each([
+  [
+    'a dialog',
+    () => runTrigger(({ dialog }) => dialog.alert({ title: 'Sold out' })),
+  ],
+  ['a sheet', renderOpenSheet],
+])('opening %s closes the keyboard', async (_name, openOverlay) => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await openOverlay();
+
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test('a sheet does not cover a screen that opens above its own', async () => {
+  const { navigationRef } = await renderOpenSheet();
+
+  await act(async () => navigationRef.navigate('Cart'));
+
+  expect(
+    screen.queryByText('Filters', { includeHiddenElements: true }),
+  ).toBeNull();
+});

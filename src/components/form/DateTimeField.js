@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesProvider';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing, useTheme } from '../../theme';
@@ -46,10 +46,7 @@ const DateTimeField = ({
     mode === 'date' ? t('controls.chooseDate') : t('controls.chooseTime');
   const text = value ? formatValue(value) : (placeholder ?? defaultPlaceholder);
 
-  const openPicker = () => {
-    Keyboard.dismiss();
-    setPickerDate(getPickerDate(mode, value, timeZone));
-  };
+  const openPicker = () => setPickerDate(getPickerDate(mode, value, timeZone));
   const handleConfirm = date => {
     setPickerDate(null);
     onChange(toWallTime(date, timeZone)[mode]);
@@ -59,6 +56,7 @@ const DateTimeField = ({
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <Touchable
         aria-label={`${label}, ${text}`}
+        accessibilityHint={error || hint}
         disabled={disabled}
         onPress={openPicker}
         style={[

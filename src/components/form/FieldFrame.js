@@ -4,12 +4,12 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 
 /** Puts a label above any control, and its error or hint below. */
-const FieldFrame = ({ label, error, hint, counter, style, children }) => {
-  useAnnouncement(error);
+const FieldFrame = ({ ref, label, error, hint, counter, style, children }) => {
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
   const message = error || hint;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} style={[styles.frame, style]}>
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {message || counter ? (

@@ -7,6 +7,7 @@ import Icon from '../Icon';
 import IconButton from '../IconButton';
 import FieldFrame from './FieldFrame';
 import { fieldStyles, getFieldColors } from './fieldStyles';
+import { useFieldReveal } from './useFieldReveal';
 
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -28,6 +29,7 @@ const TextField = ({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const frameRef = useFieldReveal(isFocused);
   const { value = '', maxLength, multiline, editable = true } = inputProps;
 
   const handleFocus = event => {
@@ -41,6 +43,7 @@ const TextField = ({
 
   return (
     <FieldFrame
+      ref={frameRef}
       label={label}
       error={error}
       hint={hint}
@@ -63,6 +66,12 @@ const TextField = ({
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.primary}
           secureTextEntry={isPassword && !isRevealed}
+          // The button above an iOS number pad is in English by default.
+          inputAccessoryViewButtonLabel={
+            inputProps.returnKeyType === 'next'
+              ? t('actions.continue')
+              : t('actions.done')
+          }
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[

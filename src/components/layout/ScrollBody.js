@@ -1,10 +1,10 @@
-import { ScrollView } from 'react-native';
+import FieldScrollView from './FieldScrollView';
 import { useScrollProps } from './useScrollProps';
 
 const ScrollBody = ({ onRefresh, contentStyle, ...scrollViewProps }) => {
   const scrollProps = useScrollProps({ onRefresh, contentStyle });
 
-  return <ScrollView {...scrollProps} {...scrollViewProps} />;
+  return <FieldScrollView {...scrollProps} {...scrollViewProps} />;
 };
 
 export default ScrollBody;

@@ -1,29 +1,45 @@
-import { Modal, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import SheetPanel from './SheetPanel';
 
-/** Closes on a drag, a press outside or Android's back, if isDismissible. */
+/**
+ * Closes on a drag, a press outside or Android's back, if isDismissible.
+ * iOS calls `onDismiss` once a sheet that is no longer visible has left the screen.
+ */
 const BottomSheet = ({
   isVisible,
   isDismissible = true,
   onClose,
+  onDismiss,
   ...panelProps
 }) => {
+  // A Modal would otherwise cover the screen that a link or notification opens.
+  const isShown = useIsFocused() && isVisible;
+
+  // The sheet cannot avoid a keyboard that was open before it.
+  useEffect(() => {
+    if (isShown) {
+      Keyboard.dismiss();
+    }
+  }, [isShown]);
+
   const handleRequestClose = () => {
     if (isDismissible) {
       onClose();
     }
   };
 
-  // No exit animation: iOS cannot present a dialog or the photo picker while
-  // another modal is being dismissed.
-  return isVisible ? (
+  return (
     <Modal
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={panelProps.title}
       onRequestClose={handleRequestClose}
+      onDismiss={onDismiss}
     >
       <GestureHandlerRootView style={styles.root}>
         <SheetPanel
@@ -33,7 +49,7 @@ const BottomSheet = ({
         />
       </GestureHandlerRootView>
     </Modal>
-  ) : null;
+  );
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Dialog from './Dialog';
 
 const DialogContext = createContext(null);
@@ -36,10 +37,21 @@ const DialogProvider = ({ children }) => {
 
   return (
     <DialogContext value={dialog}>
-      {children}
+      {/* A flattened View would move every native screen when aria-hidden changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(request)}
+        style={styles.content}
+      >
+        {children}
+      </View>
       {request && <Dialog {...request.options} onClose={closeDialog} />}
     </DialogContext>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
 
 export default DialogProvider;

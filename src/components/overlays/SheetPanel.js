@@ -3,7 +3,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedTransition } from '../../hooks/useAnimatedTransition';
 import { radii, spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
+import FieldScrollView from '../layout/FieldScrollView';
 import { useSheetDrag } from './useSheetDrag';
 
 const SheetPanel = ({
@@ -73,13 +73,12 @@ const SheetPanel = ({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.section}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
         {footer ? <View style={styles.section}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>

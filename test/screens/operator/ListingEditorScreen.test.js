@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import ListingEditorScreen from '../../../src/screens/operator/ListingEditorScreen';
 import { fakeApi, renderScreen } from '../../helpers';
@@ -24,9 +25,15 @@ const renderWithListing = (listing, params) => {
 const renderWithPickResult = result =>
   renderEditor({ services: { photos: { pickPhotos: async () => result } } });
 
-const addPhoto = async () => {
+const chooseLibrary = async () => {
   await pressButton('Add a photo');
   await pressButton(/Choose from library/);
+};
+
+// Jest runs as iOS, where the picker opens once the sheet reports its dismissal.
+const addPhoto = async () => {
+  await chooseLibrary();
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
 };
 
 const PICKED_PHOTO = {
@@ -183,6 +190,14 @@ describe('photos', () => {
     await pressButton('Publish');
 
     expect(getCreatedBody().photoUrls).toEqual([PHOTO_URL]);
+  });
+
+  test('on iOS the picker does not open over the sheet', async () => {
+    const { services } = await renderEditor();
+
+    await chooseLibrary();
+
+    expect(services.photos.pickPhotos).not.toHaveBeenCalled();
   });
 
   test('a fifth photo cannot be added', async () => {

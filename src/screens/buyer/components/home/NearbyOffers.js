@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Screen } from '../../../../components';
 import { useNearbyListings } from '../../../../hooks/useNearbyListings';
 import { useOfferFilters } from '../../hooks/useOfferFilters';
@@ -17,10 +16,7 @@ const NearbyOffers = () => {
   const listingsQuery = useNearbyListings(params);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  };
+  const openSheet = () => setIsSheetOpen(true);
 
   return (
     <Screen

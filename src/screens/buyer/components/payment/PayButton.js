@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button } from '../../../../components';
+import { useIsKeyboardVisible } from '../../../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { isRetryable } from './PaymentFailureNotice';
 
@@ -9,6 +10,7 @@ const PayButton = ({ amount, checkout }) => {
   const { t } = useTranslation('checkout');
   const { submitForm } = useFormikContext();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const idleTitle = isRetryable(checkout.failure)
     ? t('payment.retry')
     : t('payment.pay', { amount });
@@ -22,9 +24,12 @@ const PayButton = ({ amount, checkout }) => {
         disabled={!isOnline}
         onPress={submitForm}
       />
-      <AppText variant="caption" color="mutedText" align="center">
-        {t('payment.cancellationPolicy')}
-      </AppText>
+      {/* On a small phone, the keyboard leaves no room for this and a field. */}
+      {!isKeyboardVisible && (
+        <AppText variant="caption" color="mutedText" align="center">
+          {t('payment.cancellationPolicy')}
+        </AppText>
+      )}
     </>
   );
 };

@@ -7,6 +7,7 @@ const ProgressBar = ({ fraction, label, style }) => {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { fonts, LIMITED_FONT_SCALE, radii, useTheme } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -18,6 +18,12 @@ const Stepper = ({
   const { colors } = useTheme();
   const labelOptions = { label: label ?? t('controls.quantity') };
 
+  // The screen reader's focus stays on the button, and iOS has no live regions.
+  const changeValue = newValue => {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  };
+
   return (
     <View
       style={[
@@ -32,13 +38,12 @@ const Stepper = ({
         color="primary"
         label={t('controls.decrease', labelOptions)}
         disabled={disabled || value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <AppText
         variant="cardTitle"
         color="primary"
         align="center"
-        aria-live="polite"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.value}
       >
@@ -50,7 +55,7 @@ const Stepper = ({
         color="primary"
         label={t('controls.increase', labelOptions)}
         disabled={disabled || value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { getPageItems } from '../../utils/pages';
 import { useScrollProps } from '../layout/useScrollProps';
 import Notice from '../Notice';
 import ErrorState from './ErrorState';
 import RefreshErrorNotice from './RefreshErrorNotice';
 import SkeletonList from './SkeletonList';
+import Spinner from './Spinner';
 
 const getItemKey = item => item.id;
 
@@ -24,7 +25,6 @@ const PagedList = ({
   ...listProps
 }) => {
   const { t } = useTranslation('common');
-  const { colors } = useTheme();
   const { currentData, isError, isFetching, isFetchNextPageError } = query;
   const items = useMemo(
     () => (currentData ? getPageItems(currentData) : fallbackItems),
@@ -52,13 +52,7 @@ const PagedList = ({
 
   const renderPagingStatus = () => {
     if (query.isFetchingNextPage) {
-      return (
-        <ActivityIndicator
-          aria-label={t('states.loading')}
-          color={colors.primary}
-          style={styles.spinner}
-        />
-      );
+      return <Spinner style={styles.spinner} />;
     }
     return isFetchNextPageError ? (
       <Notice

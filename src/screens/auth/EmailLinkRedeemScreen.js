@@ -1,19 +1,17 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useRedeemEmailLinkMutation } from '../../api';
 import { EmptyState, ErrorState, Screen } from '../../components';
+import Spinner from '../../components/states/Spinner';
 import { selectEmailLink } from '../../redux/sessionSlice';
-import { useTheme } from '../../theme';
 
 const INVALID_LINK_CODES = ['invalidEmailLink', 'validationFailed'];
 
 /** On success the root navigator replaces this screen. */
 const EmailLinkRedeemScreen = ({ navigation, route }) => {
   const { t } = useTranslation('auth');
-  const { colors } = useTheme();
   const { code } = route.params;
   const { verifier, email, isPasswordReset } =
     useSelector(selectEmailLink) ?? {};
@@ -53,10 +51,7 @@ const EmailLinkRedeemScreen = ({ navigation, route }) => {
     if (isLoading || !error) {
       return (
         <EmptyState pose="base" title={t('redeem.pending')}>
-          <ActivityIndicator
-            aria-label={t('common:states.loading')}
-            color={colors.primary}
-          />
+          <Spinner />
         </EmptyState>
       );
     }

@@ -1,10 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { notificationPermissionChanged } from '../../../src/redux/deviceSlice';
 import { selectUser } from '../../../src/redux/sessionSlice';
 import NotificationSettingsScreen from '../../../src/screens/account/NotificationSettingsScreen';
 import { fakeApi, renderScreen } from '../../helpers';
-import { expectText, pressButton } from '../../helpers/interactions';
+import {
+  expectText,
+  pressButton,
+  pressControl,
+} from '../../helpers/interactions';
 
 const renderWithPermission = status =>
   renderScreen(NotificationSettingsScreen, {
@@ -12,10 +16,7 @@ const renderWithPermission = status =>
     services: { permissions: { checkPermission: async () => status } },
   });
 
-const setSwitch = (label, value) =>
-  act(async () =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', value),
-  );
+const toggleSwitch = label => pressControl(label, 'switch');
 
 test.each([
   ['Push notifications', 'pushEnabled', false],
@@ -23,7 +24,7 @@ test.each([
 ])('"%s" saves %s', async (label, fieldName, value) => {
   const { store } = await renderWithPermission('granted');
 
-  await setSwitch(label, value);
+  await toggleSwitch(label);
 
   await waitFor(() =>
     expect(selectUser(store.getState())[fieldName]).toBe(value),
@@ -34,10 +35,10 @@ test('a failed save reverts the switch', async () => {
   fakeApi.disconnect('PATCH /me');
   await renderWithPermission('granted');
 
-  await setSwitch('Offer emails', true);
+  await toggleSwitch('Offer emails');
 
   await expectText(/can’t reach Lastloaf/);
-  expect(screen.getByLabelText('Offer emails')).toHaveProp('value', false);
+  expect(screen.getByLabelText('Offer emails')).not.toBeChecked();
 });
 
 test('a denied permission can be requested', async () => {

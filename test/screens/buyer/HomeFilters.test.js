@@ -22,7 +22,7 @@ const typeSearch = text =>
   fireEvent.changeText(screen.getByLabelText('Search food or stores'), text);
 
 const turnOnCollectNow = () =>
-  fireEvent(screen.getByLabelText('Collect now'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Collect now' }));
 
 test('a category chip filters the list', async () => {
   await renderEmptyHome();

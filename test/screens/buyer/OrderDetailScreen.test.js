@@ -11,7 +11,7 @@ import {
 import { fakeApi, renderScreen } from '../../helpers';
 
 const ORDER_ID = buildBuyerOrder().id;
-const CODE_LABEL = 'Pickup code: K 7 M 4 X P';
+const CODE_LABEL = 'Pickup code: K, 7, M, 4, X, P';
 
 const renderOrder = async (fields, { params, ...options } = {}) => {
   fakeApi.on('GET /orders/{id}', buildBuyerOrder(fields));
@@ -66,9 +66,9 @@ test('a status change is announced', async () => {
   );
 
   await waitFor(() =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Ready for pickup',
-    ),
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith('Ready for pickup', { queue: true }),
   );
 });
 

@@ -34,7 +34,7 @@ test('a schedule that is due today can be skipped', async () => {
   );
 
   const toggle = await screen.findByLabelText('Skip today');
-  await act(async () => fireEvent(toggle, 'valueChange', true));
+  await act(async () => fireEvent.press(toggle));
 
   expect(fakeApi.getRequests(UPDATE_ROUTE)[0].body).toEqual({
     isSkippedToday: true,

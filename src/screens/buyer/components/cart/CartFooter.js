@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import AmountRow from '../../../../components/orders/AmountRow';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
@@ -12,6 +13,12 @@ const CartFooter = ({ cart, checkout, now }) => {
   const isOnline = useIsOnline();
   const { currency, minimumTotalCents } = cart.store;
   const blocker = getCheckoutBlocker(cart, now);
+  const blockerMessage =
+    blocker &&
+    t(`blockers.${blocker}`, {
+      minimum: formatMoney(minimumTotalCents, currency),
+    });
+  useAnnouncement(blockerMessage);
   const savedCents = cart.lines.reduce(
     (sum, line) =>
       sum + line.quantity * (line.originalPriceCents - line.priceCents),
@@ -22,9 +29,7 @@ const CartFooter = ({ cart, checkout, now }) => {
     <>
       {blocker ? (
         <AppText variant="secondary" color="error" role="alert">
-          {t(`blockers.${blocker}`, {
-            minimum: formatMoney(minimumTotalCents, currency),
-          })}
+          {blockerMessage}
         </AppText>
       ) : (
         <AmountRow

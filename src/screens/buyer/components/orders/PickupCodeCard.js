@@ -32,7 +32,8 @@ const PickupCodeCard = ({ order }) => {
       <View
         accessible
         role="img"
-        aria-label={t('code.label', { characters: characters.join(' ') })}
+        // With spaces alone, a screen reader can read "7 M" as a quantity.
+        aria-label={t('code.label', { characters: characters.join(', ') })}
         style={styles.tiles}
       >
         {characters.map((character, index) => (

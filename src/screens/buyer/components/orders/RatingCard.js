@@ -11,6 +11,7 @@ import {
   Notice,
   Touchable,
 } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { sizes, spacing } from '../../../../theme';
@@ -24,6 +25,7 @@ const RatingCard = ({ order }) => {
   const { currentData: rating } = useGetRatingQuery(order.id);
   const [rateOrder, { error, isSuccess }] = useRateOrderMutation();
   const [selectedStars, setSelectedStars] = useState(0);
+  useAnnouncement(isSuccess && t('rating.thanks'));
 
   if (!rating) {
     return null;
@@ -36,7 +38,7 @@ const RatingCard = ({ order }) => {
 
   return (
     <Card>
-      <AppText variant="cardTitle" align="center" aria-live="polite">
+      <AppText variant="cardTitle" align="center">
         {title}
       </AppText>
       <View role="radiogroup" aria-label={title} style={styles.stars}>

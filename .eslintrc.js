@@ -1,3 +1,35 @@
+// Node and Chromium have these, so no test would notice that a phone does not.
+const HERMES_MESSAGE = 'Missing or incomplete on Hermes.';
+const UNSUPPORTED_GLOBALS = 'crypto FinalizationRegistry Iterator structuredClone TextDecoder URL URLSearchParams';
+const UNSUPPORTED_MEMBERS = {
+  Array: 'fromAsync',
+  Intl: 'DisplayNames DurationFormat ListFormat Locale RelativeTimeFormat Segmenter supportedValuesOf',
+  Map: 'groupBy',
+  Object: 'groupBy',
+};
+const UNSUPPORTED_METHODS = 'formatRange formatToParts throwIfAborted toSorted';
+const UNSUPPORTED_INTL_OPTIONS = /^(compactDisplay|dayPeriod|fractionalSecondDigits|notation|numberingSystem|signDisplay)$/;
+
+const createRestrictions = (names, key, fields) =>
+  names.split(' ').map(name => ({ [key]: name, ...fields, message: HERMES_MESSAGE }));
+
+const PHONE_RULES = {
+  'no-restricted-globals': ['error', ...createRestrictions(UNSUPPORTED_GLOBALS, 'name')],
+  'no-restricted-properties': [
+    'error',
+    ...createRestrictions(UNSUPPORTED_METHODS, 'property'),
+    ...Object.entries(UNSUPPORTED_MEMBERS).flatMap(([object, names]) => createRestrictions(names, 'property', { object })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: `Property[key.name=${UNSUPPORTED_INTL_OPTIONS}]`, message: HERMES_MESSAGE },
+    { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+    { selector: 'Property[key.name="fontWeight"]', message: 'Each weight is its own fontFamily: use `fonts`.' },
+    { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS has no live regions: use useAnnouncement.' },
+    { selector: 'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"]', message: 'The native component ignores aria-label: use Spinner or SwitchRow.' },
+  ],
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -18,6 +50,7 @@ module.exports = {
     {
       files: ['App.js', 'src/**'],
       rules: {
+        ...PHONE_RULES,
         'no-restricted-imports': [
           'error',
           {

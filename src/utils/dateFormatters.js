@@ -5,6 +5,8 @@ import { addDays, MINUTE_MS, toWallTime } from './wallTime';
 const MINUTES_PER_DAY = 24 * 60;
 const REFERENCE_MONDAY = '2024-01-01';
 const SHORT_DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' };
+// Hermes on Android prints the first hour of a 24-hour clock as 24.
+const HOUR_24 = /^24(?=\D)/;
 const DAY_PERIOD_SUFFIX = /\D+$/;
 
 /**
@@ -13,9 +15,9 @@ const DAY_PERIOD_SUFFIX = /\D+$/;
  */
 export const createDateFormatters = ({ t, locale, textLocale }) => {
   const formatTime = (instant, timeZone) =>
-    getDateTimeFormat(locale, { timeZone, timeStyle: 'short' }).format(
-      new Date(instant),
-    );
+    getDateTimeFormat(locale, { timeZone, timeStyle: 'short' })
+      .format(new Date(instant))
+      .replace(HOUR_24, '00');
 
   const formatWallTime = time =>
     formatTime(`${REFERENCE_MONDAY}T${time}:00Z`, 'UTC');

@@ -78,3 +78,14 @@ test('a weekday is named in the app language', () => {
 test("a distance uses the locale's decimal separator", () => {
   expect(buildFormatters('es-ES', 'es').formatDistance(0.8)).toBe('0,8 km');
 });
+
+test('hour 24, which Hermes prints on Android, is shown as 00', () => {
+  const format = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValue(() => '24:30');
+
+  const text = buildFormatters().formatWallTime('00:30');
+  format.mockRestore();
+
+  expect(text).toBe('00:30');
+});

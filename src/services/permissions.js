@@ -19,11 +19,17 @@ const NATIVE_PERMISSIONS = {
 const normalizeStatus = status =>
   status === Permissions.RESULTS.LIMITED ? 'granted' : status;
 
+// Android pauses the app for every request, even a blocked one, and the check
+// on resume would replace 'blocked' with 'denied' and hide the way to Settings.
+let wereNotificationsBlocked = false;
+
 /** Android reports 'blocked' only from requestPermission, and 'denied' here. */
 export const checkPermission = async name => {
   if (name === 'notifications') {
     const { status } = await Permissions.checkNotifications();
-    return normalizeStatus(status);
+    return status === 'denied' && wereNotificationsBlocked
+      ? 'blocked'
+      : normalizeStatus(status);
   }
   const [permission] = NATIVE_PERMISSIONS[Platform.OS][name];
   return normalizeStatus(await Permissions.check(permission));
@@ -35,6 +41,7 @@ export const requestPermission = async name => {
       'alert',
       'sound',
     ]);
+    wereNotificationsBlocked = status === 'blocked';
     return normalizeStatus(status);
   }
   const permissions = NATIVE_PERMISSIONS[Platform.OS][name];

@@ -12,6 +12,13 @@ jest.mock('react-native-permissions', () =>
 
 const { ANDROID, IOS } = Permissions.PERMISSIONS;
 
+const requestNotifications = status => {
+  Permissions.requestNotifications.mockResolvedValue({ status });
+  return requestPermission('notifications');
+};
+
+// The service remembers a blocked request until the next one.
+beforeEach(() => requestNotifications('denied'));
 afterEach(() => jest.restoreAllMocks());
 
 describe.each([
@@ -40,9 +47,7 @@ describe.each([
   });
 
   test(`a notification request gives ${expectedStatus}`, async () => {
-    Permissions.requestNotifications.mockResolvedValue({ status });
-
-    expect(await requestPermission('notifications')).toBe(expectedStatus);
+    expect(await requestNotifications(status)).toBe(expectedStatus);
   });
 });
 
@@ -55,6 +60,19 @@ test('approximate location on Android counts as granted', async () => {
 
   expect(await requestPermission('location')).toBe('granted');
 });
+
+test.each([
+  ['denied', 'blocked'],
+  ['granted', 'granted'],
+])(
+  'after a blocked notification request, a native check of %s gives %s',
+  async (status, expectedStatus) => {
+    await requestNotifications('blocked');
+    Permissions.checkNotifications.mockResolvedValue({ status });
+
+    expect(await checkPermission('notifications')).toBe(expectedStatus);
+  },
+);
 
 test('opens the system settings', async () => {
   await openSettings();

@@ -22,10 +22,16 @@ const MapView = ({
   style,
 }) => {
   const mapRef = useRef(null);
+  const centerRef = useRef({ lat, lng });
   const { width } = useWindowDimensions();
 
+  // On mount, an animation would start from the camera of a map that has no
+  // size yet, and so replace the zoom of initialRegion.
   useEffect(() => {
-    mapRef.current.animateCamera({ center: toCoordinate({ lat, lng }) });
+    if (centerRef.current.lat !== lat || centerRef.current.lng !== lng) {
+      centerRef.current = { lat, lng };
+      mapRef.current.animateCamera({ center: toCoordinate({ lat, lng }) });
+    }
   }, [lat, lng]);
 
   const handlePress = ({ nativeEvent: { action, coordinate } }) => {

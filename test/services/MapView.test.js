@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import NativeMapView from 'react-native-maps';
 import MapView from '../../src/services/MapView.ios';
 import { CENTER, TILE_METADATA } from '../components/map/fixtures';
 import { renderScreen } from '../helpers';
@@ -64,4 +65,12 @@ test('a press on a marker reports its id', async () => {
   fireEvent.press(screen.getByLabelText('Fog & Flour'));
 
   expect(onPinPress).toHaveBeenCalledWith('store');
+});
+
+test('the initial region is not animated', async () => {
+  const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera');
+
+  await renderMap();
+
+  expect(animateCamera).not.toHaveBeenCalled();
 });

@@ -15,6 +15,7 @@ from lastloaf.api.response_headers import init_response_headers
 from lastloaf.background import init_celery
 from lastloaf.beat_schedule import build_beat_schedule
 from lastloaf.config import SERVER_DIRECTORY, Config
+from lastloaf.connections import ping_idle_connections
 from lastloaf.database import db
 from lastloaf.extensions import init_limiter, init_socketio
 from lastloaf.follows import routes as follow_routes
@@ -98,10 +99,13 @@ def init_database(app: Flask, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": config.database_pool_size,
-        "pool_pre_ping": True,
+        # The connection used last needs no ping, and has the most statements prepared.
+        "pool_use_lifo": True,
         # Bound parameters hold emails and pickup codes, which must stay out of logged errors.
         "hide_parameters": True,
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
+    with app.app_context():
+        ping_idle_connections(db.engine)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))

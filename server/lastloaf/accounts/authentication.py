@@ -8,6 +8,7 @@ from flask import g, request
 
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
+from lastloaf.connections import end_read_transaction
 from lastloaf.errors import ForbiddenError, UnauthorizedError
 
 Parameters = ParamSpec("Parameters")
@@ -23,7 +24,9 @@ def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, 
         claims = decode_token(authorization.token)
         g.current_user = get_token_user(claims.user_id, claims.token_version)
         g.token_claims = claims
-        return view(*args, **kwargs)
+        response = view(*args, **kwargs)
+        end_read_transaction()
+        return response
 
     return authenticate_request
 

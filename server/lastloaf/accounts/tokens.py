@@ -6,6 +6,7 @@ from functools import cache
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 
 from lastloaf.accounts.models import User
 from lastloaf.config import get_config
@@ -14,6 +15,10 @@ from lastloaf.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
+# Every request runs this, so it is built once.
+USER_BY_ID = (
+    select(User).where(User.id == bindparam("user_id")).execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True, repr=False)
@@ -71,7 +76,7 @@ def decode_token(token: str) -> TokenClaims:
 
 
 def get_token_user(user_id: UUID, token_version: int) -> User:
-    user = db.session.get(User, user_id, populate_existing=True)
+    user = db.session.scalar(USER_BY_ID, {"user_id": user_id})
     if user is None or user.token_version != token_version:
         raise UnauthorizedError(f"token of user {user_id} is revoked")
     return user

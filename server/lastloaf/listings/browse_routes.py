@@ -8,6 +8,7 @@ from flask import Response, jsonify
 from lastloaf.accounts.authentication import get_current_user, login_required
 from lastloaf.api.openapi import Blueprint
 from lastloaf.api.pagination import Page, build_page_schema
+from lastloaf.connections import without_transaction
 from lastloaf.geo.points import Point
 from lastloaf.listings import nearby, store_map
 from lastloaf.listings.models import Listing
@@ -30,6 +31,7 @@ listing_schema = ListingSchema()
 
 
 @blueprint.get("/listings")
+@without_transaction
 @login_required
 @blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
@@ -39,6 +41,7 @@ def list_nearby_listings(lat: float, lng: float, **query: Any) -> Response:
 
 
 @blueprint.get("/listings/<uuid:listing_id>")
+@without_transaction
 @login_required
 @blueprint.arguments(OptionalOriginQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSchema)
@@ -51,6 +54,7 @@ def get_listing(listing_id: UUID, **coordinates: float) -> Response:
 
 
 @blueprint.get("/stores/<uuid:store_id>/offers")
+@without_transaction
 @login_required
 @blueprint.arguments(OffersQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
@@ -60,6 +64,7 @@ def list_store_offers(store_id: UUID, **query: Any) -> Response:
 
 
 @blueprint.get("/map/stores")
+@without_transaction
 @login_required
 @blueprint.arguments(AreaQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, build_page_schema(MapStoreSchema))

@@ -39,6 +39,8 @@ DISTANCE_HM = text(
             * sin(radians(listings.lng - :lng) / 2) ^ 2
     )))"""
 ).bindparams(bindparam("lat", type_=Double), bindparam("lng", type_=Double))
+# The subquery hides the number of boxes. PostgreSQL would otherwise plan every execution again.
+IS_IN_BOXES = text("point(listings.lng, listings.lat) <@ ANY(CAST((SELECT :boxes) AS box[]))")
 
 
 def get_rounded_distance_km(start: Point | None, end: Point) -> float | None:
@@ -54,7 +56,7 @@ def select_ring_listings(
     candidates = (
         select(*columns, cast(DISTANCE_HM, Integer).label("distance_hm"))
         .where(
-            text("point(listings.lng, listings.lat) <@ ANY(CAST(:boxes AS box[]))"),
+            IS_IN_BOXES,
             build_on_sale_condition(bindparam("now", type_=Listing.available_until.type)),
             *conditions,
         )
@@ -93,8 +95,6 @@ def collect_rows(
         }
         rows += db.session.connection().execute(statement, parameters | ring).all()
         min_hm, width_hm = max_hm + 1, width_hm * RING_GROWTH_FACTOR
-    # psycopg discards its prepared statements on ROLLBACK, which would otherwise end the request.
-    db.session.commit()
     return rows
 
 

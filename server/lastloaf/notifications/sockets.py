@@ -12,6 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from lastloaf.accounts.models import User
 from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
+from lastloaf.connections import end_read_transaction
 from lastloaf.database import db, get_current_time
 from lastloaf.errors import ServiceUnavailableError, UnauthorizedError
 from lastloaf.extensions import socketio
@@ -47,6 +48,7 @@ class SocketConnections:
         try:
             claims = decode_token(str(credentials.get("token")))
             get_token_user(claims.user_id, claims.token_version)
+            end_read_transaction()
         except UnauthorizedError as error:
             raise SocketRefusedError(error.code) from error
         except SQLAlchemyError as error:
@@ -80,6 +82,7 @@ class SocketConnections:
         if not claims_by_sid:
             return
         versions = get_token_versions({claims.user_id for claims in claims_by_sid.values()})
+        end_read_transaction()
         now = get_current_time().timestamp()
         for sid, claims in claims_by_sid.items():
             if claims.expires_at <= now or versions.get(claims.user_id) != claims.token_version:

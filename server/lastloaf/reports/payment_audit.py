@@ -16,7 +16,7 @@ from sqlalchemy.orm import selectinload
 from lastloaf.database import db
 from lastloaf.gateways import get_gateways
 from lastloaf.gateways.payment import PaymentIntent, PaymentStatus, ProcessorRefund, RefundStatus
-from lastloaf.orders.models import VOID_STATUSES, Order
+from lastloaf.orders.models import Order
 from lastloaf.payments.models import Refund
 
 BATCH_SIZE = 500
@@ -79,7 +79,7 @@ def audit_charges(
         orders = db.session.scalars(
             select(Order)
             .where(Order.payment_intent_id.in_([charge.id for charge in batch]))
-            .options(selectinload(Order.refunds))
+            .options(selectinload(Order.items), selectinload(Order.refunds))
         )
         orders_by_intent_id = {order.payment_intent_id: order for order in orders}
         for charge in batch:
@@ -110,8 +110,8 @@ def check_charge(
     if order.charged_at is None:
         if order.updated_at <= cutoff:
             yield f"{name} is not recorded; the order is {order.status}"
-    elif order.status in VOID_STATUSES and order.refundable_cents > 0:
-        yield f"{name}, which is {order.status}, has {order.refundable_cents} left to refund"
+    elif order.owed_cents > 0:
+        yield f"{name}, which is {order.status}, has {order.owed_cents} left to refund"
 
 
 def split_into_batches(items: Iterator[ItemT]) -> Iterator[list[ItemT]]:

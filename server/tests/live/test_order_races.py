@@ -1,10 +1,15 @@
 import pytest
 
+from dev.sandbox.cards import FAILING_REFUND_CARD
+from lastloaf.orders.cancellation import cancel_order
+from lastloaf.payments.refund_delivery import sync_refund
+from tests.accounts.factories import create_agent
 from tests.listings.factories import create_listing
 from tests.live.synchronization import list_status_codes, run_race, wait_for_outbox
 from tests.orders.factories import create_order_in_status, create_paid_order
 from tests.orders.helpers import (
     list_processor_refund_amounts,
+    post_action,
     post_cancel,
     post_confirm,
     post_missing_item,
@@ -57,3 +62,15 @@ def test_concurrent_refunds_return_each_unit_once(
 
     wait_for_outbox()
     assert list_processor_refund_amounts(order) == expected_amounts
+
+
+def test_failed_refund_is_sent_again_only_once(live_client, sandbox):
+    order = cancel_order(create_paid_order(card=FAILING_REFUND_CARD))
+    sandbox.settle_refunds()
+    sync_refund(order.refunds[0].processor_refund_id)
+
+    responses = run_race(
+        order, *[post_action(live_client, order, "resend-refund", create_agent())] * 2
+    )
+
+    assert list_status_codes(responses) == [200, 409]

@@ -117,6 +117,14 @@ def test_rejected_order_with_a_failed_refund_is_reported(run_audit):
     assert "has 400 left to refund" in run_audit().output
 
 
+def test_failed_refund_of_a_missing_item_is_reported(client, run_audit):
+    order = create_paid_order(create_listing(price_cents=400), quantity=3)
+    post_missing_item(client, order)
+    order.refunds[0].status = RefundStatus.FAILED
+
+    assert "which is paid, has 400 left to refund" in run_audit().output
+
+
 def test_refunds_above_their_charge_are_reported(run_audit):
     order = create_order_in_status("rejected", create_listing(price_cents=400))
     order.refunds[0].amount_cents = 401

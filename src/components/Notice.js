@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: -6,
     marginBottom: -10,
+    paddingVertical: 10,
   },
   actionTitle: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
-import { LIMITED_FONT_SCALE } from '../theme';
+import { LIMITED_FONT_SCALE, spacing } from '../theme';
 import AppText from './AppText';
 
 const Price = ({
@@ -9,6 +9,7 @@ const Price = ({
   originalPriceCents,
   currency,
   isOriginalBelow = false,
+  isInline = false,
   style,
 }) => {
   const { t } = useTranslation('common');
@@ -17,7 +18,14 @@ const Price = ({
     originalPriceCents && formatMoney(originalPriceCents, currency);
 
   return (
-    <View style={[styles.price, !isOriginalBelow && styles.reversed, style]}>
+    <View
+      style={[
+        styles.price,
+        !isOriginalBelow && styles.reversed,
+        isInline && styles.inline,
+        style,
+      ]}
+    >
       <AppText
         variant="price"
         color="primary"
@@ -30,6 +38,7 @@ const Price = ({
           variant="secondary"
           color="mutedText"
           aria-label={t('controls.originalPrice', { price: originalPrice })}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.original}
         >
           {originalPrice}
@@ -42,6 +51,12 @@ const Price = ({
 const styles = StyleSheet.create({
   price: { alignItems: 'flex-end' },
   reversed: { flexDirection: 'column-reverse' },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   original: { textDecorationLine: 'line-through' },
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../theme';
+import { LIMITED_FONT_SCALE, spacing, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -12,7 +12,12 @@ const Tag = ({ label, tone = 'primary', icon, color, style }) => {
   return (
     <View style={[styles.tag, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={15} color={contentColor} />}
-      <AppText variant="label" color={contentColor} style={styles.label}>
+      <AppText
+        variant="label"
+        color={contentColor}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -118,6 +118,8 @@ export const offlineCacheSlice = createSlice({
   selectors: {
     selectCachedNearbyList: ({ nearbyList }, key) =>
       nearbyList?.key === key ? nearbyList.data : undefined,
+    selectCachedListingSummary: ({ nearbyList }, listingId) =>
+      nearbyList?.data.pages[0].items.find(({ id }) => id === listingId),
     selectCachedOwnStore: state => state.ownStore ?? undefined,
     selectCachedBuyerOrders: (state, group) => state.buyerOrderLists[group],
     selectCachedBuyerOrder: (state, orderId) =>
@@ -131,6 +133,7 @@ export const offlineCacheSlice = createSlice({
 export const {
   selectCachedBuyerOrder,
   selectCachedBuyerOrders,
+  selectCachedListingSummary,
   selectCachedNearbyList,
   selectCachedOwnStore,
   selectCachedStoreOrder,

@@ -59,6 +59,7 @@ export const palettes = {
       mutedText: '#5A665B',
       outline: '#E4E6DA',
       fieldOutline: '#8B958A',
+      fieldBorder: '#CDD2C5',
       skeleton: '#E9EBE0',
     },
     dark: {
@@ -73,6 +74,7 @@ export const palettes = {
       mutedText: '#A7B4A8',
       outline: '#2C372F',
       fieldOutline: '#68776B',
+      fieldBorder: '#3D4A40',
       skeleton: '#28322B',
     },
   },
@@ -88,6 +90,7 @@ export const palettes = {
       mutedText: '#6F5D53',
       outline: '#EBDFD6',
       fieldOutline: '#9E8E84',
+      fieldBorder: '#DACCC2',
       skeleton: '#EFE6DF',
     },
     dark: {
@@ -102,6 +105,7 @@ export const palettes = {
       mutedText: '#BFADA2',
       outline: '#3B2F29',
       fieldOutline: '#827066',
+      fieldBorder: '#4F4038',
       skeleton: '#362B25',
     },
   },
@@ -117,6 +121,7 @@ export const palettes = {
       mutedText: '#5A607D',
       outline: '#DFE2F0',
       fieldOutline: '#8B90A9',
+      fieldBorder: '#CBCFE2',
       skeleton: '#E7E9F4',
     },
     dark: {
@@ -131,6 +136,7 @@ export const palettes = {
       mutedText: '#ABB0CB',
       outline: '#2E3249',
       fieldOutline: '#6C7292',
+      fieldBorder: '#40455F',
       skeleton: '#292D42',
     },
   },
@@ -138,7 +144,7 @@ export const palettes = {
 
 export const mascotColors = {
   shadow: '#1F2A1C',
-  limb: '#8A4E2A',
+  limb: '#A8622E',
   crust: '#D9893A',
   crumb: '#FCE7BD',
   speck: '#EBC98D',

@@ -14,3 +14,10 @@ export const getAvailability = (listing, now) => {
     ? 'onSale'
     : 'unavailable';
 };
+
+/**
+ * A list holds only offers on sale, but a cached one can outlive them.
+ * @param {import('../api/types').ListingSummary} summary
+ */
+export const getSummaryAvailability = ({ pickupEnd }, now) =>
+  Date.parse(pickupEnd) <= now ? 'ended' : 'onSale';

@@ -2,12 +2,14 @@ import { StyleSheet } from 'react-native';
 import { fonts, radii, sizes, spacing } from '../../theme';
 
 export const getFieldColors = (colors, { error, isFocused }) => {
-  const validBorderColor = isFocused ? colors.primary : colors.fieldOutline;
-  const borderColor = error ? colors.error : validBorderColor;
+  const focusColor = isFocused ? colors.primary : undefined;
+  const stateColor = error ? colors.error : focusColor;
   return {
     backgroundColor: colors.surface,
-    borderColor,
-    boxShadow: isFocused ? `0 0 0 1px ${borderColor}` : undefined,
+    borderColor: stateColor ?? colors.fieldBorder,
+    // At rest, the bottom edge alone provides the 3:1 boundary of WCAG 1.4.11.
+    borderBottomColor: stateColor ?? colors.fieldOutline,
+    boxShadow: isFocused ? `0 0 0 1px ${stateColor}` : undefined,
   };
 };
 

@@ -12,14 +12,19 @@ const PlaceCandidateList = ({ candidates, onSelect }) => {
   return (
     <Card>
       <AppText variant="label">{title}</AppText>
-      {candidates.map((candidate, index) => (
-        <MenuRow
-          key={index}
-          icon="map-marker-outline"
-          title={candidate.label}
-          onPress={() => onSelect(candidate)}
-        />
-      ))}
+      {candidates.map((candidate, index) => {
+        const [locality, ...regions] = candidate.label.split(', ');
+        return (
+          <MenuRow
+            key={index}
+            aria-label={candidate.label}
+            icon="map-marker-outline"
+            title={locality}
+            subtitle={regions.join(', ')}
+            onPress={() => onSelect(candidate)}
+          />
+        );
+      })}
     </Card>
   );
 };

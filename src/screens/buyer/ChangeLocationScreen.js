@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Screen } from '../../components';
+import PinMap from '../../components/map/PinMap';
+import { selectPlace } from '../../redux/locationSlice';
+import { radii, spacing } from '../../theme';
 import PlaceEntry from './components/location/PlaceEntry';
 import { useSearchArea } from './hooks/useSearchArea';
 
 const ChangeLocationScreen = ({ navigation }) => {
   const { t } = useTranslation('location');
   const { place } = useSearchArea();
+  const point = useSelector(state => selectPlace(state)?.point);
 
   // A slow position fix can arrive after the user has left the screen.
   const goBackIfFocused = () => {
@@ -20,8 +26,13 @@ const ChangeLocationScreen = ({ navigation }) => {
       subtitle={t('change.subtitle', { place })}
     >
       <PlaceEntry onPlaceChange={goBackIfFocused} />
+      {point && <PinMap point={point} address={place} style={styles.map} />}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, marginTop: spacing.sm, borderRadius: radii.card },
+});
 
 export default ChangeLocationScreen;

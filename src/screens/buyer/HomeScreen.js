@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components';
+import MascotHeader from '../../components/layout/MascotHeader';
 import { selectPlace } from '../../redux/locationSlice';
 import NearbyOffers from './components/home/NearbyOffers';
 import PlaceEntry from './components/location/PlaceEntry';
-import CartButton from './components/offers/CartButton';
 
 const HomeScreen = () => {
   const { t } = useTranslation('location');
@@ -14,9 +14,9 @@ const HomeScreen = () => {
     <NearbyOffers />
   ) : (
     <Screen
-      title={t('entry.title')}
-      subtitle={t('entry.message')}
-      actions={<CartButton />}
+      header={
+        <MascotHeader title={t('entry.title')} message={t('entry.message')} />
+      }
     >
       <PlaceEntry />
     </Screen>

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { useGetListingQuery } from '../../api';
-import { ErrorState, QueryState, Screen } from '../../components';
+import { AppText, ErrorState, QueryState, Screen } from '../../components';
+import AllergenFilterNotice from '../../components/listings/AllergenFilterNotice';
 import { useBrowseParams } from '../../hooks/useBrowseParams';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { selectCachedListingSummary } from '../../redux/offlineCacheSlice';
 import { getAvailability } from '../../utils/availability';
+import CachedListing from './components/listing/CachedListing';
 import ListingFacts from './components/listing/ListingFacts';
 import ListingFooter from './components/listing/ListingFooter';
 import ListingLayout from './components/listing/ListingLayout';
@@ -20,6 +24,9 @@ const ListingDetailScreen = ({ route }) => {
   useRefetchOnFocus(listingQuery);
   const now = useCurrentTime();
   const { currentData: listing, error, isError, refetch } = listingQuery;
+  const summary = useSelector(state =>
+    selectCachedListingSummary(state, listingId),
+  );
 
   if (error?.status === 404) {
     return (
@@ -30,6 +37,9 @@ const ListingDetailScreen = ({ route }) => {
         />
       </Screen>
     );
+  }
+  if (error?.code === 'networkError' && !listing && summary) {
+    return <CachedListing summary={summary} now={now} onRetry={refetch} />;
   }
   if (isError && !listing) {
     return (
@@ -59,6 +69,10 @@ const ListingDetailScreen = ({ route }) => {
           {() => (
             <>
               <ListingOverview listing={listing} availability={availability} />
+              <AllergenFilterNotice item={listing} />
+              {listing.description ? (
+                <AppText>{listing.description}</AppText>
+              ) : null}
               <ListingFacts
                 listing={listing}
                 availability={availability}

@@ -72,7 +72,11 @@ const StoreMapScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  mapFrame: { gap: spacing.md, padding: spacing.md },
+  mapFrame: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   map: { flex: 1, borderRadius: radii.card },
 });
 

@@ -54,7 +54,7 @@ const SupportOrderScreen = ({ route }) => {
               <InfoRow
                 icon="storefront-outline"
                 title={store.name}
-                subtitle={[store.address, store.phone]
+                subtitle={[store.address, store.formattedPhone]
                   .filter(Boolean)
                   .join('\n')}
               />

@@ -1,9 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
 import {
+  callEndpoint,
+  createTestStore,
+  fakeApi,
+  renderScreen,
+} from '../../helpers';
+import {
+  POINT,
   buildId,
   buildInstant,
   buildListing,
+  buildListingSummary,
+  buildPage,
   buildStore,
   buildUser,
 } from '../../fakes/fixtures';
@@ -167,4 +175,18 @@ test('names the limit of a full cart', async () => {
   await pressButton(/^Add to cart/);
 
   expect(screen.getByText(/up to 50 different offers/)).toBeOnTheScreen();
+});
+
+test('shows the cached summary when the listing is unreachable', async () => {
+  const context = await createTestStore();
+  fakeApi.on('GET /listings', buildPage([buildListingSummary()]));
+  await callEndpoint(context.store, 'getNearbyListings', {
+    ...POINT,
+    radiusKm: 3,
+  });
+  fakeApi.disconnect('GET /listings/{id}');
+
+  await renderScreen(ListingDetailScreen, { params, context });
+
+  expect(await screen.findByText(LISTING.title)).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import AllergenChips from '../../../../components/listings/AllergenChips';
 import { useAllergenFilter } from '../../../../hooks/useAllergenFilter';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { radiusChanged, selectRadiusKm } from '../../../../redux/locationSlice';
+import { spacing } from '../../../../theme';
 import { RADIUS_OPTIONS_KM } from '../../../../utils/enums';
 import { useCategoryOptions } from '../../hooks/useCategoryOptions';
 
@@ -70,7 +71,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
         value={collectNow}
         onChange={setCollectNow}
       />
-      <FieldFrame label={t('filters.radius')}>
+      <FieldFrame label={t('filters.radius')} style={styles.section}>
         <ChipGroup
           label={t('filters.radius')}
           options={RADIUS_OPTIONS_KM.map(value => ({
@@ -82,7 +83,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
           style={styles.radiusOptions}
         />
       </FieldFrame>
-      <FieldFrame label={t('filters.category')}>
+      <FieldFrame label={t('filters.category')} style={styles.section}>
         <ChipGroup
           label={t('filters.category')}
           options={categoryOptions}
@@ -93,6 +94,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
       <FieldFrame
         label={t('filters.allergens')}
         hint={t('filters.allergensHint')}
+        style={styles.section}
       >
         <AllergenChips
           label={t('filters.allergens')}
@@ -105,6 +107,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
 };
 
 const styles = StyleSheet.create({
+  section: { marginTop: spacing.xs },
   // The five options then fit on one line of a 390-point screen.
   radiusOptions: { columnGap: 5 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../../components';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { LIMITED_FONT_SCALE, spacing } from '../../../../theme';
 import { useSearchArea } from '../../hooks/useSearchArea';
 
@@ -9,6 +10,7 @@ const PlaceButton = () => {
   const { t } = useTranslation('browse');
   const navigation = useNavigation();
   const { distance, place } = useSearchArea();
+  const { isNarrow } = useLayoutSize();
 
   return (
     <Touchable
@@ -28,7 +30,7 @@ const PlaceButton = () => {
           variant="title"
           color="onHeader"
           numberOfLines={1}
-          style={styles.place}
+          style={[styles.place, isNarrow && styles.narrowPlace]}
         >
           {place}
         </AppText>
@@ -41,6 +43,7 @@ const PlaceButton = () => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   place: { flexShrink: 1 },
+  narrowPlace: { fontSize: 18 },
 });
 
 export default PlaceButton;

@@ -26,11 +26,12 @@ const ListingFacts = ({ listing, availability, now }) => {
       <ExpiryRow item={listing} />
       <MenuRow
         icon="storefront-outline"
-        title={store.address}
-        subtitle={
-          distanceKm !== null &&
-          t('listing.distance', { distance: formatDistance(distanceKm) })
+        title={
+          distanceKm === null
+            ? store.name
+            : t('listing.distance', { distance: formatDistance(distanceKm) })
         }
+        subtitle={store.address}
         accessibilityHint={t('listing.openStore')}
         onPress={openStore}
       />

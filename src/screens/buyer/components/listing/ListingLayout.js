@@ -9,7 +9,8 @@ import PhotoPager from './PhotoPager';
 
 const PHOTO_ASPECT_RATIO = 3 / 2;
 const MAX_PHOTO_HEIGHT = 320;
-const TOP_BAR_FADE_DISTANCE = 80;
+const TOP_BAR_HEIGHT = 56;
+const TOP_BAR_FADE_DISTANCE = 24;
 
 /** Full-bleed photos under a panel of `children`; `listing` is undefined while loading. */
 const ListingLayout = ({ listing, onRefresh, children }) => {
@@ -24,7 +25,8 @@ const ListingLayout = ({ listing, onRefresh, children }) => {
 
   const photoHeight =
     Math.min(width / PHOTO_ASPECT_RATIO, MAX_PHOTO_HEIGHT) + insets.top / 2;
-  const fadeEnd = photoHeight - insets.top - TOP_BAR_FADE_DISTANCE;
+  // The bar is opaque by the time that the panel reaches it.
+  const fadeEnd = photoHeight - radii.sheet - insets.top - TOP_BAR_HEIGHT;
   const topBarOpacity = scrollOffset.interpolate({
     inputRange: [fadeEnd - TOP_BAR_FADE_DISTANCE, fadeEnd],
     outputRange: [0, 1],

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Price, Tag, Touchable } from '../../../../components';
-import AllergenFilterNotice from '../../../../components/listings/AllergenFilterNotice';
 import DietTags from '../../../../components/listings/DietTags';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { sizes, spacing } from '../../../../theme';
 import { useOfferTags } from '../../hooks/useOfferTags';
 import { useOpenStore } from '../../hooks/useOpenStore';
@@ -10,16 +10,18 @@ import StoreRating from '../store/StoreRating';
 
 const MAX_HEADLINE_LENGTH = 36;
 
+/** `listing` is a Listing or a ListingSummary. */
 const ListingOverview = ({ listing, availability }) => {
   const { t } = useTranslation('browse');
   const { store } = listing;
   const openStore = useOpenStore(store.id);
   const { discountTag, stockTag } = useOfferTags(listing, availability);
+  const { hasLargeText } = useLayoutSize();
   const isTitleLong = listing.title.length > MAX_HEADLINE_LENGTH;
 
   return (
     <>
-      <View style={styles.heading}>
+      <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
         <View style={styles.titles}>
           <AppText variant={isTitleLong ? 'sectionTitle' : 'headline'}>
             {listing.title}
@@ -47,22 +49,22 @@ const ListingOverview = ({ listing, availability }) => {
           originalPriceCents={listing.originalPriceCents}
           currency={listing.currency}
           isOriginalBelow
+          isInline={hasLargeText}
         />
       </View>
       <View style={styles.tags}>
         <Tag {...discountTag} />
         <Tag {...stockTag} />
-        <DietTags dietTags={listing.dietTags} />
+        <DietTags dietTags={listing.dietTags ?? []} />
       </View>
-      <AllergenFilterNotice item={listing} />
-      {listing.description ? <AppText>{listing.description}</AppText> : null}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  titles: { flex: 1 },
+  stackedHeading: { gap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
   storeLink: {
     flexDirection: 'row',
     alignItems: 'center',

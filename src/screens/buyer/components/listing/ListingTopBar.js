@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '../../../../components';
 import { LIMITED_FONT_SCALE, spacing, useTheme } from '../../../../theme';
 import FollowButton from '../store/FollowButton';
+import StatusBarScrim from './StatusBarScrim';
 
 /** Floats over the photos; its backdrop and title fade in as they scroll away. */
 const ListingTopBar = ({ listing, backdropOpacity }) => {
@@ -12,7 +13,6 @@ const ListingTopBar = ({ listing, backdropOpacity }) => {
   const { colors, isDark } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const fill = { backgroundColor: colors.background };
 
   return (
     <View
@@ -22,13 +22,12 @@ const ListingTopBar = ({ listing, backdropOpacity }) => {
       ]}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <View style={[styles.statusBarScrim, fill, { height: insets.top }]} />
+      <StatusBarScrim />
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
           styles.inert,
-          fill,
-          { opacity: backdropOpacity },
+          { backgroundColor: colors.background, opacity: backdropOpacity },
         ]}
       />
       <IconButton
@@ -68,14 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
-  },
-  // Keeps the status bar legible over a photo of any brightness.
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0.4,
   },
   inert: { pointerEvents: 'none' },
   title: { flex: 1 },

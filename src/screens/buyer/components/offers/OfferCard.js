@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Price } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { spacing } from '../../../../theme';
 import OfferFrame from './OfferFrame';
 import PickupTime from './PickupTime';
@@ -9,13 +10,14 @@ import PickupTime from './PickupTime';
 /** @param {{listing: import('../../../../api/types').ListingSummary}} props */
 const OfferCard = ({ listing }) => {
   const { formatDistance } = useFormatters();
+  const { hasLargeText } = useLayoutSize();
 
   return (
     <OfferFrame listing={listing}>
       <AppText variant="cardTitle" numberOfLines={2}>
         {listing.title}
       </AppText>
-      <View style={styles.columns}>
+      <View style={hasLargeText ? styles.stack : styles.columns}>
         <View style={styles.facts}>
           <View style={styles.storeLine}>
             <AppText
@@ -42,6 +44,7 @@ const OfferCard = ({ listing }) => {
           priceCents={listing.priceCents}
           originalPriceCents={listing.originalPriceCents}
           currency={listing.currency}
+          isInline={hasLargeText}
           style={styles.price}
         />
       </View>
@@ -51,7 +54,8 @@ const OfferCard = ({ listing }) => {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  facts: { flex: 1, gap: spacing.xs },
+  stack: { gap: spacing.sm },
+  facts: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   storeLine: { flexDirection: 'row', gap: spacing.xs },
   storeName: { flexShrink: 1 },
   distance: { flexShrink: 0 },

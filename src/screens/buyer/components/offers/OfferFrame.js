@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Photo, Tag } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { spacing } from '../../../../theme';
+import { getSummaryAvailability } from '../../../../utils/availability';
 import { CATEGORY_ICONS } from '../../../../utils/enums';
 import { useOfferTags } from '../../hooks/useOfferTags';
 
@@ -15,11 +16,9 @@ const OfferFrame = ({ listing, isNarrow = false, style, children }) => {
   const navigation = useNavigation();
   const { formatDistance, formatMoney, formatPickupWindow } = useFormatters();
   const { currency, distanceKm, store } = listing;
-  // A cached list can outlive its offers.
-  const hasEnded = Date.parse(listing.pickupEnd) <= Date.now();
   const { discountTag, stockTag } = useOfferTags(
     listing,
-    hasEnded ? 'ended' : 'onSale',
+    getSummaryAvailability(listing, Date.now()),
   );
 
   const label = [

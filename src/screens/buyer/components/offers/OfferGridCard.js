@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Price } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { spacing } from '../../../../theme';
 import OfferFrame from './OfferFrame';
 
 const OfferGridCard = ({ listing }) => {
@@ -20,7 +19,7 @@ const OfferGridCard = ({ listing }) => {
         priceCents={listing.priceCents}
         originalPriceCents={listing.originalPriceCents}
         currency={listing.currency}
-        style={styles.price}
+        isInline
       />
     </OfferFrame>
   );
@@ -29,12 +28,6 @@ const OfferGridCard = ({ listing }) => {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   pickup: { flexGrow: 1 },
-  price: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
 });
 
 export default memo(OfferGridCard);

@@ -9,19 +9,23 @@ import {
   SkeletonList,
 } from '../../../../components';
 import { useBrowseParams } from '../../../../hooks/useBrowseParams';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { useRefetchOnFocus } from '../../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../../theme';
+import OfferCard from '../offers/OfferCard';
 import OfferGridCard from '../offers/OfferGridCard';
 import StoreDetails from './StoreDetails';
 import StoreSummary from './StoreSummary';
 
-const renderOffer = ({ item }) => (
+const renderCell = ({ item }) => (
   <View style={styles.cell}>
     <OfferGridCard listing={item} />
   </View>
 );
 
-/** The store page's body: a two-column grid between the summary and the details. */
+const renderRow = ({ item }) => <OfferCard listing={item} />;
+
+/** The store page's body: the offers, in two columns where they fit, between the summary and the details. */
 const StoreOffers = ({ store, onRefresh }) => {
   const { t } = useTranslation('browse');
   const browseParams = useBrowseParams();
@@ -30,14 +34,18 @@ const StoreOffers = ({ store, onRefresh }) => {
     ...browseParams,
   });
   useRefetchOnFocus(offersQuery);
+  const { isNarrow, hasLargeText } = useLayoutSize();
+  const isGrid = !isNarrow && !hasLargeText;
 
   return (
     <PagedList
+      // A FlatList cannot change its column count while mounted.
+      key={isGrid}
       query={offersQuery}
       onRefresh={onRefresh}
-      renderItem={renderOffer}
-      numColumns={2}
-      columnWrapperStyle={styles.row}
+      renderItem={isGrid ? renderCell : renderRow}
+      numColumns={isGrid ? 2 : 1}
+      columnWrapperStyle={isGrid ? styles.row : undefined}
       header={
         <>
           <StoreSummary store={store} />

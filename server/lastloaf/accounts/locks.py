@@ -2,11 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db
 from lastloaf.errors import UnauthorizedError
+
+# Every change to an order runs this, so it is built once.
+LOCK_USERS = (
+    select(User.id)
+    .where(User.id.in_(bindparam("user_ids", expanding=True)))
+    .order_by(User.id)
+    .with_for_update(read=True, key_share=True)
+)
 
 
 def lock_users(*user_ids: UUID | None) -> bool:
@@ -14,8 +22,7 @@ def lock_users(*user_ids: UUID | None) -> bool:
 
     FOR KEY SHARE does not conflict with itself, so concurrent orders do not wait on each other.
     """
-    statement = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
-    locked_ids = db.session.scalars(statement.with_for_update(read=True, key_share=True))
+    locked_ids = db.session.scalars(LOCK_USERS, {"user_ids": user_ids})
     return set(locked_ids) == set(user_ids)
 
 

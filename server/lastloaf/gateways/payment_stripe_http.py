@@ -40,6 +40,11 @@ class StripeHttpClient:
         self._session.headers.update(
             {"Authorization": f"Bearer {secret_key}", "Stripe-Version": API_VERSION}
         )
+        # Read the proxy and CA variables once. requests would scan the environment on each call.
+        self._transport_options = self._session.merge_environment_settings(
+            self._api_url, proxies={}, stream=None, verify=None, cert=None
+        )
+        self._session.trust_env = False
 
     def get(self, path: str, parameters: Mapping[str, Any] | None = None) -> JsonObject:
         return self._send("GET", path, params=parameters)
@@ -66,6 +71,7 @@ class StripeHttpClient:
                     self._api_url + path,
                     timeout=(CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS),
                     allow_redirects=False,
+                    **self._transport_options,
                     **options,
                 )
                 if response.status_code == HTTPStatus.OK:

@@ -5,6 +5,7 @@ import threading
 import pytest
 from flask import Flask, request
 
+from dev.live_stack.processes import HOST, find_free_port
 from lastloaf.gateways.payment import PaymentProcessorUnavailableError, PaymentRequestRejectedError
 from lastloaf.gateways.payment_stripe_http import StripeHttpClient
 from tests.sandbox_fixtures import serve_app
@@ -37,6 +38,14 @@ def processor():
     app.post("/v1/objects")(processor.handle_request)
     with serve_app(app) as processor.url:
         yield processor
+
+
+def test_request_goes_through_the_environments_proxy(processor, monkeypatch):
+    monkeypatch.setenv("http_proxy", processor.url)
+    monkeypatch.setenv("no_proxy", "")
+    processor.url = f"http://{HOST}:{find_free_port()}"
+
+    assert processor.send_request(SUCCESS) == {"id": "pi_1"}
 
 
 @pytest.mark.parametrize(

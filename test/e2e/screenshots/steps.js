@@ -29,3 +29,10 @@ export const waitForText =
     findVisible(page.getByText(text)).waitFor();
 
 export const openMenuItem = name => [pressTab('Menu'), pressButton(name)];
+
+export const scrollToText =
+  text =>
+  ({ page }) =>
+    findVisible(page.getByText(text)).evaluate(element =>
+      element.scrollIntoView(),
+    );

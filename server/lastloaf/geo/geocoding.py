@@ -9,13 +9,14 @@ from lastloaf.database import db
 from lastloaf.geo.countries import get_country_search_keys
 from lastloaf.geo.models import Postcode, Town, TownName
 from lastloaf.geo.phrases import Phrases, build_phrases, convert_postcode_phrases, split_words
-from lastloaf.geo.reverse import find_enclosing_town
+from lastloaf.geo.reverse import list_nearby_towns
 from lastloaf.geo.text import build_search_key
 
 # Alternate names include former ones, so they rank below current names of comparable towns.
 ALTERNATE_NAME_WEIGHT = 0.1
 # Shorter keys match stray words such as "no" or "rue", so they count only as the whole query.
 MIN_PARTIAL_KEY_LENGTH = 4
+CITY_RADIUS_KM = 10
 
 
 @dataclass(frozen=True)
@@ -102,5 +103,11 @@ def score_match(match: Match, is_address: bool) -> tuple[int, int]:
 
 
 def estimate_population(location: Town | Postcode) -> int:
-    town = location if isinstance(location, Town) else find_enclosing_town(location.point)
-    return town.population if town else 0
+    if isinstance(location, Town):
+        return location.population
+    nearby_towns = list_nearby_towns(location.point)
+    if not nearby_towns:
+        return 0
+    # In a city, the very nearest town is usually one of its neighbourhoods.
+    max_distance_km = max(nearby_towns[0][0], CITY_RADIUS_KM)
+    return max(town.population for distance, town in nearby_towns if distance <= max_distance_km)

@@ -56,6 +56,12 @@ def test_device_region_ranks_first(client, country_code: str, expected_town: str
     assert expected_town in list_labels(client, "10115", countryCode=country_code)[0]
 
 
+def test_repeated_postcode_lists_the_largest_city_first(client) -> None:
+    labels = list_labels(client, "10115", countryCode="FR")
+
+    assert [label.split(", ")[-1] for label in labels] == ["Germany", "United States", "Estonia"]
+
+
 def test_former_name_ranks_below_current_names(client) -> None:
     assert list_labels(client, "Portland")[-1] == "Sandusky, Ohio, United States"
 

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { sizes, spacing } from '../theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 
+/** Large text takes over the width of the decorative icon. */
 const InfoRow = ({
   icon,
   title,
@@ -11,22 +13,30 @@ const InfoRow = ({
   tone,
   trailing,
   style,
-}) => (
-  <View style={[styles.row, style]}>
-    {icon && <IconTile icon={icon} tone={tone} />}
-    <View style={styles.texts}>
-      <AppText variant="bodyStrong" color={titleColor}>
-        {title}
-      </AppText>
-      {subtitle ? (
-        <AppText variant="secondary" color="mutedText">
-          {subtitle}
+}) => {
+  const { hasLargeText } = useLayoutSize();
+
+  return (
+    <View style={[styles.row, style]}>
+      {icon && !hasLargeText && (
+        <View style={styles.tile}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
         </AppText>
-      ) : null}
+        {subtitle ? (
+          <AppText variant="secondary" color="mutedText">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
     </View>
-    {trailing}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -35,6 +45,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  tile: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
 });
 

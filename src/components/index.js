@@ -7,6 +7,7 @@ export { default as ChipGroup } from './chips/ChipGroup';
 export { default as ChipRow } from './chips/ChipRow';
 export { default as MultiSelectChips } from './chips/MultiSelectChips';
 export { default as Divider } from './Divider';
+export { default as Footnote } from './Footnote';
 export { default as DateTimeField } from './form/DateTimeField';
 export { default as FieldFrame } from './form/FieldFrame';
 export { default as FormDateTimeField } from './form/FormDateTimeField';

@@ -9,6 +9,10 @@ const SHORT_DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' };
 const HOUR_24 = /^24(?=\D)/;
 const DAY_PERIOD_SUFFIX = /\D+$/;
 
+// A date's digits would run into the time: "Jan 8 9:00".
+const joinDayAndTime = (day, time) =>
+  /\d/.test(day) ? `${day}, ${time}` : `${day} ${time}`;
+
 /**
  * `locale` sets the clock format and `textLocale` the day and month names.
  * An omitted timeZone is the device's.
@@ -49,7 +53,7 @@ export const createDateFormatters = ({ t, locale, textLocale }) => {
   };
 
   const formatDateTime = (instant, timeZone) =>
-    `${formatDay(instant, timeZone)} ${formatTime(instant, timeZone)}`;
+    joinDayAndTime(formatDay(instant, timeZone), formatTime(instant, timeZone));
 
   const formatTimeRange = ({ pickupStart, pickupEnd }, timeZone) => {
     const start = formatTime(pickupStart, timeZone);
@@ -60,7 +64,10 @@ export const createDateFormatters = ({ t, locale, textLocale }) => {
   };
 
   const formatPickupWindow = (pickupWindow, timeZone) =>
-    `${formatDay(pickupWindow.pickupStart, timeZone)} ${formatTimeRange(pickupWindow, timeZone)}`;
+    joinDayAndTime(
+      formatDay(pickupWindow.pickupStart, timeZone),
+      formatTimeRange(pickupWindow, timeZone),
+    );
 
   const formatDuration = minuteCount => {
     if (minuteCount >= MINUTES_PER_DAY) {

@@ -19,7 +19,7 @@ const Chip = ({ label, icon, isSelected, style, ...touchableProps }) => {
           backgroundColor: isSelected
             ? colors.primaryContainer
             : colors.surface,
-          borderColor: isSelected ? colors.primary : colors.outline,
+          borderColor: isSelected ? colors.primary : colors.fieldBorder,
         },
         style,
       ]}

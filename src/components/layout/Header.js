@@ -11,6 +11,7 @@ import {
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import HeaderGradient from './HeaderGradient';
+import HeaderTitle from './HeaderTitle';
 import { useStackBack } from './useStackBack';
 
 /** onBack defaults to going back on a pushed screen; null hides the button. */
@@ -55,9 +56,7 @@ const Header = ({
           <View style={styles.titles}>
             {titleContent}
             {title && !titleContent ? (
-              <AppText variant="title" color="onHeader" numberOfLines={2}>
-                {title}
-              </AppText>
+              <HeaderTitle numberOfLines={2}>{title}</HeaderTitle>
             ) : null}
             {subtitle && !titleContent ? (
               <AppText

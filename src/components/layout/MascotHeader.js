@@ -6,16 +6,16 @@ import MascotCircle from '../mascot/MascotCircle';
 import Header from './Header';
 
 const MAX_CIRCLE_SIZE = 168;
-const MIN_CIRCLE_SIZE = 64;
+const MIN_CIRCLE_SIZE = 52;
 const HEIGHT_WITHOUT_CIRCLE = 600;
 
 /** Shrinks to its title while the keyboard needs the space. */
 const MascotHeader = ({ title, titleVariant = 'headline', message }) => {
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const circleSize = Math.min(
     MAX_CIRCLE_SIZE,
-    Math.max(MIN_CIRCLE_SIZE, windowHeight - HEIGHT_WITHOUT_CIRCLE),
+    Math.max(MIN_CIRCLE_SIZE, windowHeight / fontScale - HEIGHT_WITHOUT_CIRCLE),
   );
 
   if (isKeyboardVisible) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
 import AppText from '../AppText';
 import DietTags from '../listings/DietTags';
 import { useFoodLabels } from '../listings/useFoodLabels';
@@ -46,7 +47,12 @@ const OrderItemRow = ({ item, currency }) => {
 };
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
 });
 
 export default OrderItemRow;

@@ -75,11 +75,13 @@ const SheetPanel = ({
         </GestureDetector>
         <FieldScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.section}
+          contentContainerStyle={[styles.section, footer && styles.aboveFooter]}
         >
           {children}
         </FieldScrollView>
-        {footer ? <View style={styles.section}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.section, styles.footer]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -112,6 +114,9 @@ const styles = StyleSheet.create({
     paddingTop: 2,
     paddingBottom: spacing.md,
   },
+  aboveFooter: { paddingBottom: spacing.xs },
+  // The gap belongs to the footer, so that scrolled content never touches it.
+  footer: { paddingTop: spacing.md },
 });
 
 export default SheetPanel;

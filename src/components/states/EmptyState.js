@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -18,14 +19,21 @@ const EmptyState = ({
   style,
   children,
 }) => {
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { isNarrow, hasLargeText } = useLayoutSize();
   const circleSize = Math.min(
     MAX_CIRCLE_SIZE,
-    Math.max(MIN_CIRCLE_SIZE, windowHeight - HEIGHT_WITHOUT_CIRCLE),
+    Math.max(MIN_CIRCLE_SIZE, windowHeight / fontScale - HEIGHT_WITHOUT_CIRCLE),
   );
 
   return (
-    <View style={[styles.state, style]}>
+    <View
+      style={[
+        styles.state,
+        (isNarrow || hasLargeText) && styles.fullWidth,
+        style,
+      ]}
+    >
       <MascotCircle
         pose={pose}
         size={circleSize}
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     paddingTop: spacing.sm,
   },
+  fullWidth: { paddingHorizontal: 0 },
   mascot: { marginBottom: spacing.md },
   action: { marginTop: spacing.md },
 });

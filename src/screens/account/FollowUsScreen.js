@@ -29,14 +29,18 @@ const FollowUsScreen = () => {
   const openUrl = useOpenUrl();
   const linksQuery = useGetSocialLinksQuery();
 
+  const introduction = (
+    <EmptyState
+      pose="base"
+      title={t('followUs.title')}
+      message={t('followUs.message')}
+      style={styles.introduction}
+    />
+  );
+
   const renderLinks = links => (
     <>
-      <EmptyState
-        pose="base"
-        title={t('followUs.title')}
-        message={t('followUs.message')}
-        style={styles.introduction}
-      />
+      {introduction}
       <Card>
         {links
           // A newer server may list a network that this release does not know.
@@ -57,7 +61,15 @@ const FollowUsScreen = () => {
 
   return (
     <Screen title={t('routes.FollowUs')}>
-      <QueryState query={linksQuery} skeleton={<SkeletonList variant="row" />}>
+      <QueryState
+        query={linksQuery}
+        skeleton={
+          <>
+            {introduction}
+            <SkeletonList variant="row" />
+          </>
+        }
+      >
         {links =>
           links.length > 0 ? (
             renderLinks(links)

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Card, Notice, RadioGroup, Screen } from '../../components';
+import { Card, Footnote, RadioGroup, Screen } from '../../components';
 import { useServices } from '../../context/ServicesProvider';
 import { SUPPORTED_LANGUAGES, getSupportedLanguage } from '../../i18n';
 import {
@@ -40,7 +40,7 @@ const LanguageScreen = () => {
           onChange={language => dispatch(languageOverrideChanged(language))}
         />
       </Card>
-      <Notice tone="info" message={t('language.emailHint')} />
+      <Footnote>{t('language.emailHint')}</Footnote>
     </Screen>
   );
 };

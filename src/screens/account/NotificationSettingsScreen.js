@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useGetMeQuery } from '../../api';
-import { Card, Notice, Screen } from '../../components';
+import { Card, Footnote, Screen } from '../../components';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { selectMode, selectUser } from '../../redux/sessionSlice';
 import PermissionNotice from './components/notifications/PermissionNotice';
@@ -36,10 +36,9 @@ const NotificationSettingsScreen = () => {
           subtitle={t('notifications.alertEmailsSubtitle')}
         />
       </Card>
-      <Notice
-        tone="info"
-        message={t('notifications.emailFallback', { email: user.email })}
-      />
+      <Footnote>
+        {t('notifications.emailFallback', { email: user.email })}
+      </Footnote>
     </Screen>
   );
 };

@@ -42,7 +42,6 @@ const SignInScreen = ({ navigation }) => {
             message={t('signIn.tagline')}
           />
         }
-        contentStyle={styles.content}
       >
         <EmailField {...getNextKeyProps(passwordRef)} />
         <PasswordField ref={passwordRef} {...getSubmitKeyProps(formik)} />
@@ -74,7 +73,6 @@ const SignInScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 20, paddingTop: 20 },
   forgotPassword: {
     alignSelf: 'flex-end',
     marginVertical: -spacing.sm,

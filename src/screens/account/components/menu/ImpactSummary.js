@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGetImpactQuery } from '../../../../api';
 import {
@@ -14,25 +14,31 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { useRefetchOnFocus } from '../../../../hooks/useRefetchOnFocus';
 import { radii, spacing } from '../../../../theme';
 
-const Statistic = ({ icon, tone, values, label }) => (
-  <Card
-    accessible
-    aria-label={`${label}: ${values.join(', ')}`}
-    style={styles.statistic}
-  >
-    <IconTile icon={icon} tone={tone} />
-    <View>
-      {values.map(value => (
-        <AppText key={value} variant="price">
-          {value}
+const MIN_CARD_WIDTH = 130;
+
+const Statistic = ({ icon, tone, values, label }) => {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Card
+      accessible
+      aria-label={`${label}: ${values.join(', ')}`}
+      style={[styles.statistic, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View>
+        {values.map(value => (
+          <AppText key={value} variant="price">
+            {value}
+          </AppText>
+        ))}
+        <AppText variant="secondary" color="mutedText">
+          {label}
         </AppText>
-      ))}
-      <AppText variant="secondary" color="mutedText">
-        {label}
-      </AppText>
-    </View>
-  </Card>
-);
+      </View>
+    </Card>
+  );
+};
 
 const ImpactSummary = () => {
   const { t } = useTranslation('account');
@@ -86,7 +92,7 @@ const ImpactSummary = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  statistic: { flexGrow: 1, minWidth: '45%' },
+  statistic: { flexGrow: 1 },
 });
 
 export default ImpactSummary;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../../components';
-import { useLayoutSize } from '../../../../hooks/useLayoutSize';
+import HeaderTitle from '../../../../components/layout/HeaderTitle';
 import { LIMITED_FONT_SCALE, spacing } from '../../../../theme';
 import { useSearchArea } from '../../hooks/useSearchArea';
 
@@ -10,7 +10,6 @@ const PlaceButton = () => {
   const { t } = useTranslation('browse');
   const navigation = useNavigation();
   const { distance, place } = useSearchArea();
-  const { isNarrow } = useLayoutSize();
 
   return (
     <Touchable
@@ -26,14 +25,9 @@ const PlaceButton = () => {
         {t('home.within', { distance })}
       </AppText>
       <View style={styles.row}>
-        <AppText
-          variant="title"
-          color="onHeader"
-          numberOfLines={1}
-          style={[styles.place, isNarrow && styles.narrowPlace]}
-        >
+        <HeaderTitle numberOfLines={1} style={styles.place}>
           {place}
-        </AppText>
+        </HeaderTitle>
         <Icon name="chevron-down" color="onHeader" />
       </View>
     </Touchable>
@@ -43,7 +37,6 @@ const PlaceButton = () => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   place: { flexShrink: 1 },
-  narrowPlace: { fontSize: 18 },
 });
 
 export default PlaceButton;

@@ -13,11 +13,14 @@ import {
   Tag,
 } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { spacing } from '../../../../theme';
+import { isOrderOpen } from '../../../../utils/orderProgress';
 
 const BuyerOrderCard = ({ order }) => {
   const { t } = useTranslation('orders');
-  const { formatMoney, formatPickupWindow } = useFormatters();
+  const { formatDay, formatMoney, formatPickupWindow } = useFormatters();
+  const { hasLargeText } = useLayoutSize();
   const navigation = useNavigation();
   const { items, store } = order;
 
@@ -26,7 +29,9 @@ const BuyerOrderCard = ({ order }) => {
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
       <View style={styles.row}>
-        <Photo uri={items[0].photoUrl} style={styles.photo} />
+        {!hasLargeText && (
+          <Photo uri={items[0].photoUrl} style={styles.photo} />
+        )}
         <View style={styles.texts}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {store.name}
@@ -57,7 +62,9 @@ const BuyerOrderCard = ({ order }) => {
       <View style={styles.footer}>
         <Icon name="clock-outline" size={17} color="primary" />
         <AppText variant="secondary" style={styles.texts}>
-          {formatPickupWindow(order, store.timeZone)}
+          {isOrderOpen(order)
+            ? formatPickupWindow(order, store.timeZone)
+            : formatDay(order.pickupStart, store.timeZone)}
         </AppText>
         <OrderStatusTag status={order.status} />
       </View>

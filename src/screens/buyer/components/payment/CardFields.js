@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../../../components';
-import { spacing } from '../../../../theme';
+import { LIMITED_FONT_SCALE, spacing } from '../../../../theme';
 import {
   formatCardNumber,
   formatCvc,
@@ -30,7 +30,9 @@ const CardFields = ({ isEditable }) => {
         name="number"
         format={formatCardNumber}
         label={t('card.number')}
+        placeholder={t('card.numberPlaceholder')}
         icon="credit-card-outline"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         autoComplete="cc-number"
         returnKeyType="next"
         submitBehavior="submit"

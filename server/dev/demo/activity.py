@@ -1,9 +1,14 @@
 """What the demo logins find waiting: open orders, follows, a schedule and support threads."""
 
+from datetime import timedelta
+
+import time_machine
+
 from dev.demo.client import ApiClient
 from dev.demo.data import Json
 from dev.demo.orders import place_order
 from dev.demo.stores import DemoStore
+from lastloaf.database import get_current_time
 
 FOLLOWED_STORE_NAMES = {"Fog & Flour", "Kumo Kitchen", "Panhandle Produce"}
 
@@ -13,14 +18,18 @@ def place_open_orders(
 ) -> None:
     """Give the store two new orders, a confirmed one, and one that is ready for `buyer`."""
     pastry_box, sourdough_loaf, apple_pie = listings
-    ready_order = place_order(buyer, (sourdough_loaf, 1))
-    confirmed_order = place_order(customers[0], (apple_pie, 1))
-    place_order(customers[1], (pastry_box, 2), (sourdough_loaf, 1))
-    place_order(customers[2], (pastry_box, 1))
+    with time_machine.travel(get_current_time() - timedelta(minutes=40)) as clock:
+        ready_order = place_order(buyer, (sourdough_loaf, 1))
+        confirmed_order = place_order(customers[0], (apple_pie, 1))
 
-    store.operator.post(f"/orders/{confirmed_order['id']}/confirm")
-    store.operator.post(f"/orders/{ready_order['id']}/confirm")
-    store.operator.post(f"/orders/{ready_order['id']}/mark-ready")
+        clock.shift(timedelta(minutes=4))
+        store.operator.post(f"/orders/{confirmed_order['id']}/confirm")
+        store.operator.post(f"/orders/{ready_order['id']}/confirm")
+
+        clock.shift(timedelta(minutes=28))
+        store.operator.post(f"/orders/{ready_order['id']}/mark-ready")
+        place_order(customers[1], (pastry_box, 2), (sourdough_loaf, 1))
+    place_order(customers[2], (pastry_box, 1))
 
 
 def follow_stores(buyer: ApiClient, stores: list[DemoStore]) -> None:

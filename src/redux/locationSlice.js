@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { api } from '../api';
 import { isSignInAction } from './sessionSlice';
 
 const DEFAULT_RADIUS_KM = 3;
@@ -27,7 +28,11 @@ export const locationSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isSignInAction, (state, { payload: { user } }) => {
+    builder.addMatcher(isSignInAction, (state, action) => {
+      const { user, isNewUser } = action.payload;
+      // A returning user with no place goes to Home, which has the place entry.
+      state.isPromptDismissed =
+        !isNewUser && !api.endpoints.register.matchFulfilled(action);
       if (user.homePoint) {
         state.place = { point: user.homePoint, name: null, source: 'manual' };
       }

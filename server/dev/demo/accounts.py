@@ -5,10 +5,11 @@ from functools import cache
 from sqlalchemy import select
 
 from dev.demo.client import ApiClient
-from dev.demo.data import ACCOUNTS, Json
+from dev.demo.data import ACCOUNTS, PLACES, Json
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.passwords import hash_password
 from lastloaf.database import db, get_current_time
+from lastloaf.geo.points import Point
 
 
 @cache
@@ -25,6 +26,7 @@ def sign_in(account: Json, role: Role = Role.BUYER) -> ApiClient:
             display_name=account["displayName"],
             password_hash=get_password_hash(),
             roles=sorted({Role.BUYER, role}),
+            home_point=Point(**PLACES[0]["point"]),
             # The first email link to an unverified address would clear the password.
             email_verified_at=get_current_time(),
         )

@@ -11,6 +11,7 @@ DEMO_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "demo"
 PHOTO_DIRECTORY = DEMO_DIRECTORY / "photos"
 
 ACCOUNTS: Json = json.loads((DEMO_DIRECTORY / "accounts.json").read_bytes())
+PLACES: list[Json] = json.loads((DEMO_DIRECTORY / "places.json").read_bytes())
 STORES: list[Json] = [
     json.loads(path.read_bytes()) for path in sorted(DEMO_DIRECTORY.glob("stores/*.json"))
 ]

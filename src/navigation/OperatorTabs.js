@@ -1,4 +1,5 @@
 import { useGetOrderCountsQuery } from '../api';
+import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
 import { useOwnStore } from '../hooks/useOwnStore';
 import SalesScreen from '../screens/operator/SalesScreen';
 import StoreListingsScreen from '../screens/operator/StoreListingsScreen';
@@ -21,6 +22,7 @@ const TABS = [
 const OperatorTabs = () => {
   const { data: store } = useOwnStore();
   const { data: orderCounts } = useGetOrderCountsQuery(store.id);
+  useNotificationPrompt();
 
   return (
     <ModeTabs tabs={TABS} badgeCounts={{ StoreOrders: orderCounts?.new }} />

@@ -1,4 +1,5 @@
 import { useGetInboxInfiniteQuery } from '../api';
+import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
 import { getPageItems } from '../utils/pages';
 import InboxScreen from '../screens/support/InboxScreen';
 import OrderLookupScreen from '../screens/support/OrderLookupScreen';
@@ -11,6 +12,7 @@ const TABS = [
 
 const SupportTabs = () => {
   const { data: openThreads } = useGetInboxInfiniteQuery('open');
+  useNotificationPrompt();
 
   return (
     <ModeTabs

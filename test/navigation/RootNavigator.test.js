@@ -25,6 +25,40 @@ test.each([
   expect(navigationRef.getCurrentRoute().name).toBe(name);
 });
 
+test.each([
+  ['register', 'POST /auth/register', 201, 'LocationPrompt'],
+  ['login', 'POST /auth/login', 200, 'Home'],
+])(
+  '%s with no saved place picks the first screen',
+  async (endpointName, route, status, name) => {
+    fakeApi.on(
+      route,
+      buildSession({ user: buildUser({ homePoint: null }) }),
+      status,
+    );
+    const { navigationRef, store } = await renderApp({ user: null });
+
+    await act(() => callEndpoint(store, endpointName, {}));
+
+    await waitForRoute(navigationRef, { name });
+  },
+);
+
+test.each([
+  ['operator', 1],
+  ['support', 1],
+  ['buyer', 0],
+])('%s mode asks for notifications %i times', async (mode, promptCount) => {
+  const { services } = await renderApp({
+    mode,
+    services: { permissions: { checkPermission: async () => 'denied' } },
+  });
+
+  expect(services.permissions.requestPermission).toHaveBeenCalledTimes(
+    promptCount,
+  );
+});
+
 test('dismissing the location prompt leads to Home', async () => {
   const { navigationRef, store } = await renderApp({ place: null });
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, EmptyState, Screen } from '../../../../components';
-import { useNotificationPermission } from '../../../../hooks/useNotificationPermission';
 import { linkReceived } from '../../../../redux/linkSlice';
 import { selectMode } from '../../../../redux/sessionSlice';
 
@@ -12,10 +11,8 @@ const StoreOpenStep = ({ store }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const mode = useSelector(selectMode);
-  const { requestPermission } = useNotificationPermission();
 
-  const openListings = async () => {
-    await requestPermission();
+  const openListings = () => {
     if (mode === 'operator') {
       navigation.popTo('Tabs', { screen: 'StoreListings' });
     } else {

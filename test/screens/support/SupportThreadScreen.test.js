@@ -167,6 +167,12 @@ describe('agent view', () => {
     });
   });
 
+  test('an operator is told apart from a buyer', async () => {
+    await renderThread({ order, isStoreOrder: true }, agentOptions);
+
+    await expectText('Maya (store)');
+  });
+
   test('a thread without a user is titled "Deleted account"', async () => {
     await renderThread({ user: null }, agentOptions);
 

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 /** `side` is the reader's part in the thread: 'user' or 'agent'. */
 export const useThreadLabels = ({ thread, side }) => {
   const { t } = useTranslation('support');
-  const userName = thread?.user?.displayName ?? t('authors.deleted');
+  const name = thread?.user?.displayName ?? t('authors.deleted');
+  const userName = thread?.isStoreOrder
+    ? t('authors.operator', { name })
+    : name;
 
   const getAuthorName = ({ authorRole }) => {
     if (authorRole !== 'user') {

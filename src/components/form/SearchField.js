@@ -50,7 +50,7 @@ const SearchField = ({
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={[fieldStyles.input, { color: textColor }]}
+        style={[fieldStyles.input, styles.overBorder, { color: textColor }]}
         {...inputProps}
       />
       {value ? (
@@ -60,7 +60,7 @@ const SearchField = ({
           color={hintColor}
           label={t('controls.clearSearch')}
           onPress={() => onChangeText('')}
-          style={[fieldStyles.trailingButton, styles.clearButton]}
+          style={[fieldStyles.trailingButton, styles.overBorder]}
         />
       ) : null}
     </View>
@@ -69,7 +69,8 @@ const SearchField = ({
 
 const styles = StyleSheet.create({
   headerBox: { minHeight: sizes.touchTarget },
-  clearButton: { marginVertical: -1 },
+  // The box reaches the touch target height only with its border.
+  overBorder: { marginVertical: -1 },
 });
 
 export default SearchField;

@@ -24,7 +24,10 @@ const App = ({ config, services }) => {
           <PersistGate persistor={persistor}>
             <ErrorBoundary>
               <AppLifecycle />
-              <RootNavigator />
+              {/* A retry must not rerun AppLifecycle, which would reopen the launch link. */}
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
             </ErrorBoundary>
           </PersistGate>
         </AppProviders>

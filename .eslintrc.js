@@ -1,6 +1,7 @@
 // Node and Chromium have these, so no test would notice that a phone does not.
 const HERMES_MESSAGE = 'Missing or incomplete on Hermes.';
-const UNSUPPORTED_GLOBALS = 'crypto FinalizationRegistry Iterator structuredClone TextDecoder URL URLSearchParams';
+const UNSUPPORTED_GLOBALS =
+  'crypto FinalizationRegistry Iterator structuredClone TextDecoder URL URLSearchParams';
 const UNSUPPORTED_MEMBERS = {
   Array: 'fromAsync',
   Intl: 'DisplayNames DurationFormat ListFormat Locale RelativeTimeFormat Segmenter supportedValuesOf',
@@ -8,25 +9,48 @@ const UNSUPPORTED_MEMBERS = {
   Object: 'groupBy',
 };
 const UNSUPPORTED_METHODS = 'formatRange formatToParts throwIfAborted toSorted';
-const UNSUPPORTED_INTL_OPTIONS = /^(compactDisplay|dayPeriod|fractionalSecondDigits|notation|numberingSystem|signDisplay)$/;
+const UNSUPPORTED_INTL_OPTIONS =
+  /^(compactDisplay|dayPeriod|fractionalSecondDigits|notation|numberingSystem|signDisplay)$/;
 
 const createRestrictions = (names, key, fields) =>
-  names.split(' ').map(name => ({ [key]: name, ...fields, message: HERMES_MESSAGE }));
+  names
+    .split(' ')
+    .map(name => ({ [key]: name, ...fields, message: HERMES_MESSAGE }));
 
 const PHONE_RULES = {
-  'no-restricted-globals': ['error', ...createRestrictions(UNSUPPORTED_GLOBALS, 'name')],
+  'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+  'no-restricted-globals': [
+    'error',
+    ...createRestrictions(UNSUPPORTED_GLOBALS, 'name'),
+  ],
   'no-restricted-properties': [
     'error',
     ...createRestrictions(UNSUPPORTED_METHODS, 'property'),
-    ...Object.entries(UNSUPPORTED_MEMBERS).flatMap(([object, names]) => createRestrictions(names, 'property', { object })),
+    ...Object.entries(UNSUPPORTED_MEMBERS).flatMap(([object, names]) =>
+      createRestrictions(names, 'property', { object }),
+    ),
   ],
   'no-restricted-syntax': [
     'error',
-    { selector: `Property[key.name=${UNSUPPORTED_INTL_OPTIONS}]`, message: HERMES_MESSAGE },
+    {
+      selector: `Property[key.name=${UNSUPPORTED_INTL_OPTIONS}]`,
+      message: HERMES_MESSAGE,
+    },
     { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
-    { selector: 'Property[key.name="fontWeight"]', message: 'Each weight is its own fontFamily: use `fonts`.' },
-    { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS has no live regions: use useAnnouncement.' },
-    { selector: 'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"]', message: 'The native component ignores aria-label: use Spinner or SwitchRow.' },
+    {
+      selector: 'Property[key.name="fontWeight"]',
+      message: 'Each weight is its own fontFamily: use `fonts`.',
+    },
+    {
+      selector: 'JSXAttribute[name.name="aria-live"]',
+      message: 'iOS has no live regions: use useAnnouncement.',
+    },
+    {
+      selector:
+        'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"]',
+      message:
+        'The native component ignores aria-label: use Spinner or SwitchRow.',
+    },
   ],
 };
 

@@ -8,7 +8,7 @@ jest.mock('react-native-maps', () => {
   const { Component } = require('react');
   const { View } = require('react-native');
 
-  class NativeMapView extends Component {
+  class MockMapView extends Component {
     animateCamera() {}
 
     render() {
@@ -17,7 +17,7 @@ jest.mock('react-native-maps', () => {
   }
   return {
     __esModule: true,
-    default: NativeMapView,
+    default: MockMapView,
     Marker: View,
     UrlTile: View,
   };

@@ -17,6 +17,6 @@ test('a cold start restores the stored session', async () => {
   render(<App config={TEST_CONFIG} services={services} />);
 
   expect(
-    await screen.findByRole('tab', { name: 'Listings' }),
+    await screen.findByRole('button', { name: 'Listings' }),
   ).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { LIMITED_FONT_SCALE, radii, sizes, spacing, useTheme } from '../theme';
 import AppText from './AppText';
+import { TAB_ROLE } from './tabRole';
 import Touchable from './Touchable';
 
 const VARIANT_COLORS = {
@@ -34,7 +35,7 @@ const SegmentedTabs = ({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[

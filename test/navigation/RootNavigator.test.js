@@ -85,7 +85,7 @@ test('the Orders tab counts new orders', async () => {
   await renderApp({ mode: 'operator' });
 
   expect(
-    await screen.findByRole('tab', { name: /Orders.*7/ }),
+    await screen.findByRole('button', { name: /Orders.*7/ }),
   ).toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import { fonts, spacing } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Icon from '../Icon';
+import { TAB_ROLE } from '../tabRole';
 import Touchable from '../Touchable';
 
 const TabBarItem = ({ options, isFocused, onPress }) => {
@@ -16,7 +17,7 @@ const TabBarItem = ({ options, isFocused, onPress }) => {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isFocused}
       aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
       onPress={onPress}

@@ -33,7 +33,7 @@ test('active orders are grouped by status, ready first', async () => {
 test('the Past tab lists finished orders', async () => {
   await renderOrders({ past: ['completed'] });
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Past' }));
 
   expect(await screen.findByText('Collected')).toBeOnTheScreen();
 });

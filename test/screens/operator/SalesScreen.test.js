@@ -67,7 +67,7 @@ test('lists each day’s figures', async () => {
 test('a period tab requests its dates', async () => {
   await renderSales();
 
-  fireEvent.press(screen.getByRole('tab', { name: '30 days' }));
+  fireEvent.press(screen.getByRole('button', { name: '30 days' }));
 
   await screen.findByText('Your earnings');
   const { startDate, endDate } = fakeApi.getRequests(SALES_ROUTE).at(-1).params;

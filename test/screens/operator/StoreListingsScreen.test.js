@@ -8,11 +8,7 @@ import {
   buildOwnStore,
   buildPage,
 } from '../../fakes/fixtures';
-import {
-  pickDateTime,
-  pressButton,
-  pressControl,
-} from '../../helpers/interactions';
+import { pickDateTime, pressButton } from '../../helpers/interactions';
 
 const LIST_ROUTE = 'GET /stores/{id}/listings';
 const RELIST_ROUTE = 'POST /stores/{id}/relist';
@@ -71,7 +67,7 @@ test.each([
 ])('the %s tab has its own empty state', async (tabName, title) => {
   await renderListings({ listings: [buildListing()] });
 
-  await pressControl(tabName, 'tab');
+  await pressButton(tabName);
 
   expect(await screen.findByText(title)).toBeTruthy();
 });

@@ -38,7 +38,9 @@ const acceptBatch = async (name, dialogTitle) => {
 test('a tab shows its order count', async () => {
   await renderOrders();
 
-  expect(await screen.findByRole('tab', { name: 'Ready 3' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Ready 3' }),
+  ).toBeOnTheScreen();
 });
 
 test('a tab loads its own group', async () => {
@@ -49,7 +51,7 @@ test('a tab loads its own group', async () => {
   );
   await renderOrders();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Done' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(await screen.findByText('Not collected')).toBeOnTheScreen();
 });
@@ -201,7 +203,7 @@ describe('batch actions', () => {
       skippedOrders: [{ id: secondOrder.id, number: 1043, status: 'refunded' }],
     });
     await renderOrders([order, secondOrder]);
-    fireEvent.press(screen.getByRole('tab', { name: /^Confirmed/ }));
+    fireEvent.press(screen.getByRole('button', { name: /^Confirmed/ }));
 
     await acceptBatch('Mark all ready', 'Mark 2 orders ready?');
 

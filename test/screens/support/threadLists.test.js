@@ -44,7 +44,7 @@ test('an inbox tab lists the threads of its status', async () => {
   );
   await renderScreen(InboxScreen, { mode: 'support' });
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Closed' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Closed' }));
 
   await expectText(thread.lastMessage.body);
 });

@@ -3,7 +3,7 @@ import { spacing } from '../../theme';
 import Chip from './Chip';
 
 /** Wrapping chips of which one is selected. */
-const ChipGroup = ({ options, value, onChange, label, style }) => (
+const ChipGroup = ({ options, value, onChange, label, style, chipStyle }) => (
   <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
     {options.map(option => (
       <Chip
@@ -12,6 +12,7 @@ const ChipGroup = ({ options, value, onChange, label, style }) => (
         label={option.label}
         icon={option.icon}
         isSelected={option.value === value}
+        style={chipStyle}
         onPress={() => onChange(option.value)}
       />
     ))}

@@ -40,12 +40,8 @@ const SchedulesScreen = () => {
     >
       <PagedList
         query={schedulesQuery}
-        header={
-          <>
-            <StoreStatusNotice />
-            {hasSchedules && <ClosedUntilCard store={store} />}
-          </>
-        }
+        header={<StoreStatusNotice />}
+        footer={hasSchedules && <ClosedUntilCard store={store} />}
         skeleton={<SkeletonList variant="card" />}
         empty={
           <EmptyState

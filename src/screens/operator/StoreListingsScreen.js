@@ -66,7 +66,7 @@ const StoreListingsScreen = ({ navigation }) => {
       <ListingList
         query={listingsQuery}
         group={group}
-        timeZone={store.timeZone}
+        store={store}
         header={
           <>
             <StoreStatusNotice />

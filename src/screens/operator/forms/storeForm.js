@@ -49,8 +49,8 @@ const findPinError = values => {
 export const storeSchema = createFormSchema(
   {
     name: z.string().trim().min(2).max(MAX_NAME_LENGTH),
-    type: z.string().min(1),
-    phone: z.string().trim().min(1),
+    type: z.string().min(1, 'storeSetup:errors.typeMissing'),
+    phone: z.string().trim().min(1, 'storeSetup:errors.phoneMissing'),
     address: z.string().trim().min(3).max(MAX_ADDRESS_LENGTH),
     pickupInstructions: z.string().trim().max(MAX_INSTRUCTIONS_LENGTH),
   },

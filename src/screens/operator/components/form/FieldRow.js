@@ -6,9 +6,9 @@ import { spacing } from '../../../../theme';
 const MIN_COLUMN_WIDTH = 116;
 
 /** Equal columns, which stack when the font scale makes them too narrow. */
-const FieldRow = ({ children }) => {
+const FieldRow = ({ minColumnWidth = MIN_COLUMN_WIDTH, children }) => {
   const { fontScale } = useWindowDimensions();
-  const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * fontScale };
+  const columnStyle = { flexBasis: minColumnWidth * fontScale };
 
   return (
     <View style={styles.row}>

@@ -8,7 +8,7 @@ import {
 } from '../../../../components';
 
 /** Chips bound to the Formik field `name`; an array value allows several. */
-const FormChips = ({ name, label, hint, options }) => {
+const FormChips = ({ name, label, hint, options, chipStyle }) => {
   const [{ value }, , { setValue }] = useField(name);
   const error = useFieldError(name);
   const chipProps = { label, options, onChange: setValue };
@@ -18,7 +18,7 @@ const FormChips = ({ name, label, hint, options }) => {
       {Array.isArray(value) ? (
         <MultiSelectChips values={value} {...chipProps} />
       ) : (
-        <ChipGroup value={value} {...chipProps} />
+        <ChipGroup value={value} chipStyle={chipStyle} {...chipProps} />
       )}
     </FieldFrame>
   );

@@ -5,6 +5,7 @@ import {
   AppText,
   BottomSheet,
   FieldFrame,
+  InfoRow,
   MenuRow,
   RadioGroup,
   SearchField,
@@ -34,9 +35,16 @@ const SelectRow = ({
   const { t } = useTranslation('storeSetup');
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(option =>
-    foldText(option.label).includes(foldText(searchText)),
-  );
+  const rowProps = {
+    icon,
+    title: label,
+    subtitle: valueLabel || t('select.choose'),
+  };
+  // The selected option comes first, so that a shortened list still shows it.
+  const matches = [
+    ...options.filter(option => option.value === value),
+    ...options.filter(option => option.value !== value),
+  ].filter(option => foldText(option.label).includes(foldText(searchText)));
 
   const closeSheet = () => {
     setIsOpen(false);
@@ -49,14 +57,11 @@ const SelectRow = ({
 
   return (
     <FieldFrame error={error} hint={hint}>
-      <MenuRow
-        icon={icon}
-        title={label}
-        subtitle={valueLabel || t('select.choose')}
-        trailingIcon={disabled ? null : 'chevron-right'}
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
-      />
+      {disabled ? (
+        <InfoRow {...rowProps} />
+      ) : (
+        <MenuRow {...rowProps} onPress={() => setIsOpen(true)} />
+      )}
       <BottomSheet isVisible={isOpen} title={label} onClose={closeSheet}>
         <SearchField
           variant="surface"

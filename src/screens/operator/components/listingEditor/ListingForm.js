@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components';
 import FormScreen from '../../../../components/form/FormScreen';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { spacing } from '../../../../theme';
 import { useListingForm } from '../../hooks/useListingForm';
 import StoreStatusNotice from '../store/StoreStatusNotice';
@@ -24,23 +25,28 @@ const ListingForm = ({
     listing,
     initialValues,
   });
+  const { isNarrow, hasLargeText } = useLayoutSize();
   const canPublish = store.status === 'active';
   const status = canPublish ? 'active' : 'draft';
+  // A narrow or enlarged footer has room for the primary action only.
+  const hasWideFooter = !isNarrow && !hasLargeText;
+
+  const addAnotherButton = !listing && (
+    <Button
+      title={t('editor.saveAndAddAnother')}
+      variant="secondary"
+      isCompact
+      disabled={formik.isSubmitting}
+      onPress={() => submitListing({ status, onSuccess: onAddAnother })}
+      style={hasWideFooter && styles.secondaryAction}
+    />
+  );
 
   const footer = isPublished ? (
     <Button title={t('editor.saveChanges')} onPress={() => submitListing()} />
   ) : (
     <View style={styles.actions}>
-      {!listing && (
-        <Button
-          title={t('editor.saveAndAddAnother')}
-          variant="secondary"
-          isCompact
-          disabled={formik.isSubmitting}
-          onPress={() => submitListing({ status, onSuccess: onAddAnother })}
-          style={styles.secondaryAction}
-        />
-      )}
+      {hasWideFooter && addAnotherButton}
       <Button
         title={canPublish ? t('editor.publish') : t('editor.saveDraft')}
         disabled={formik.isSubmitting}
@@ -62,6 +68,7 @@ const ListingForm = ({
       <PriceSection store={store} listing={listing} />
       <PickupSection timeZone={store.timeZone} />
       <FoodLabelSections timeZone={store.timeZone} isPublished={isPublished} />
+      {!hasWideFooter && addAnotherButton}
       {canPublish && !isPublished && (
         <Button
           title={t('editor.saveDraft')}

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Button,
+  AppText,
+  Icon,
   IconButton,
   Photo,
   ProgressBar,
   Tag,
+  Touchable,
 } from '../../../../components';
-import { spacing, useTheme } from '../../../../theme';
+import { LIMITED_FONT_SCALE, spacing, useTheme } from '../../../../theme';
 
 const PhotoTile = ({ photo, number, progress, onRetry, onRemove, style }) => {
   const { t } = useTranslation('storeListings');
@@ -26,36 +28,59 @@ const PhotoTile = ({ photo, number, progress, onRetry, onRemove, style }) => {
           <Tag label={t('photos.cover')} tone="surface" />
         )}
         {!photo.url && !photo.error && (
-          <ProgressBar
-            fraction={progress}
-            label={t('photos.uploading', { number })}
-          />
+          <>
+            <AppText
+              aria-hidden
+              variant="label"
+              color="onHeader"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {t('photos.uploadingStatus')}
+            </AppText>
+            <ProgressBar
+              fraction={progress}
+              label={t('photos.uploading', { number })}
+            />
+          </>
         )}
         {photo.error && (
-          <Button
-            title={t('common:actions.retry')}
-            aria-label={t('photos.retry', { number })}
-            variant="danger"
+          <IconButton
             icon="refresh"
-            isCompact
+            variant="surface"
+            color="error"
+            label={t('photos.retry', { number })}
             onPress={onRetry}
           />
         )}
       </View>
-      <IconButton
-        icon="close"
-        variant="surface"
-        label={t('photos.remove', { number })}
+      <Touchable
+        aria-label={t('photos.remove', { number })}
         onPress={onRemove}
         style={styles.removeButton}
-      />
+      >
+        <View style={[styles.removeIcon, { backgroundColor: colors.surface }]}>
+          <Icon name="close" size={18} color="text" />
+        </View>
+      </Touchable>
     </Photo>
   );
 };
 
 const styles = StyleSheet.create({
-  overlay: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.sm },
-  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  overlay: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+  removeButton: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
+  removeIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    borderRadius: 14,
+  },
 });
 
 export default PhotoTile;

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    padding: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: radii.field,

@@ -11,6 +11,8 @@ import FieldRow from '../form/FieldRow';
 import FormSection from '../form/FormSection';
 import PickupWindowFields from '../form/PickupWindowFields';
 
+const MIN_DATE_FIELD_WIDTH = 140;
+
 const PickupSection = ({ timeZone }) => {
   const { t } = useTranslation('storeListings');
   const { values, setValues } = useFormikContext();
@@ -39,7 +41,7 @@ const PickupSection = ({ timeZone }) => {
         />
       </FieldFrame>
       {values.hasEarlyCutoff && (
-        <FieldRow>
+        <FieldRow minColumnWidth={MIN_DATE_FIELD_WIDTH}>
           <FormDateTimeField
             name="availableUntilDate"
             mode="date"

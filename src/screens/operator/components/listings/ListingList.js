@@ -17,7 +17,7 @@ import ListingRow from './ListingRow';
 const ListingList = ({
   query,
   group,
-  timeZone,
+  store,
   hasSuggestions,
   onListingPress,
   ...listProps
@@ -25,6 +25,8 @@ const ListingList = ({
   const { t } = useTranslation('storeListings');
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
+  const { timeZone } = store;
+  const isStoreActive = store.status === 'active';
   const listings = query.currentData ? getPageItems(query.currentData) : [];
 
   const renderItem = ({ item, index }) => {
@@ -35,7 +37,11 @@ const ListingList = ({
     return (
       <View style={styles.item}>
         {isFirstOfDay && <SectionTitle title={day} />}
-        <ListingRow listing={item} onPress={onListingPress} />
+        <ListingRow
+          listing={item}
+          isStoreActive={isStoreActive}
+          onPress={onListingPress}
+        />
       </View>
     );
   };
@@ -52,7 +58,11 @@ const ListingList = ({
     ) : (
       <EmptyState
         title={t(`list.empty.${group}.title`)}
-        message={t(`list.empty.${group}.message`)}
+        message={
+          group === 'current' && !isStoreActive
+            ? t('list.empty.drafts.message')
+            : t(`list.empty.${group}.message`)
+        }
         actionTitle={t('list.add')}
         onActionPress={openEditor}
       />

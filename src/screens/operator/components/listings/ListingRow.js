@@ -12,14 +12,17 @@ const STATUS_TONES = {
   paused: 'warning',
   soldOut: 'neutral',
   expired: 'neutral',
+  hidden: 'warning',
 };
 
-const ListingRow = ({ listing, onPress }) => {
+const ListingRow = ({ listing, isStoreActive, onPress }) => {
   const { t } = useTranslation('storeListings');
   const { formatMoney } = useFormatters();
   const { status, quantityLeft, quantityTotal } = listing;
   const soldCount = quantityTotal - quantityLeft;
-  const statusLabel = t(`common:listingStatuses.${status}`);
+  const displayStatus =
+    status === 'active' && !isStoreActive ? 'hidden' : status;
+  const statusLabel = t(`common:listingStatuses.${displayStatus}`);
   const subtitle = t(`list.stock.${status}`, {
     price: formatMoney(listing.priceCents, listing.currency),
     quantityLeft,
@@ -36,7 +39,9 @@ const ListingRow = ({ listing, onPress }) => {
       <ItemSummary
         listing={listing}
         subtitle={subtitle}
-        trailing={<Tag label={statusLabel} tone={STATUS_TONES[status]} />}
+        trailing={
+          <Tag label={statusLabel} tone={STATUS_TONES[displayStatus]} />
+        }
       >
         {status !== 'draft' && (
           <ProgressBar

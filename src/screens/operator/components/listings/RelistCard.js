@@ -1,11 +1,17 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, Touchable } from '../../../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  Touchable,
+} from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { sizes } from '../../../../theme';
+import { sizes, spacing } from '../../../../theme';
 import { useRelisting } from '../../hooks/useRelisting';
 import PickupWindowSheet from './PickupWindowSheet';
 import RelistRow from './RelistRow';
@@ -23,7 +29,7 @@ const RelistCard = ({ store, suggestions }) => {
     return null;
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <View>
         <AppText variant="sectionTitle">{t('relist.title')}</AppText>
         <Touchable
@@ -40,11 +46,15 @@ const RelistCard = ({ store, suggestions }) => {
         </Touchable>
       </View>
       {rows.map(row => (
-        <RelistRow
-          key={row.listing.id}
-          onChange={quantity => relisting.setQuantity(row.listing.id, quantity)}
-          {...row}
-        />
+        <Fragment key={row.listing.id}>
+          <Divider />
+          <RelistRow
+            onChange={quantity =>
+              relisting.setQuantity(row.listing.id, quantity)
+            }
+            {...row}
+          />
+        </Fragment>
       ))}
       {hiddenCount > 0 && (
         <Button
@@ -62,6 +72,7 @@ const RelistCard = ({ store, suggestions }) => {
         }
         disabled={selectedCount === 0 || !isOnline}
         onPress={relisting.publishItems}
+        style={styles.publishButton}
       />
       {isSheetVisible && (
         <PickupWindowSheet
@@ -76,10 +87,13 @@ const RelistCard = ({ store, suggestions }) => {
 };
 
 const styles = StyleSheet.create({
+  publishButton: { marginTop: spacing.xs },
+  card: { gap: spacing.sm },
   windowButton: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: -10,
+    paddingVertical: 10,
   },
 });
 

@@ -9,7 +9,7 @@ import { spacing } from '../../../../theme';
 import { MAX_QUANTITY } from '../../forms/validation';
 import ItemSummary from './ItemSummary';
 
-const PHOTO_SIZE = 48;
+const PHOTO_SIZE = 44;
 // On a narrower screen, or with larger text, the title needs the photo's space.
 const MIN_WIDTH_FOR_PHOTO = 350;
 
@@ -53,11 +53,7 @@ const RelistRow = ({ listing, quantity, isPastUseBy, onChange }) => {
           />
         )}
       </View>
-      <AppText
-        variant="caption"
-        color={isPastUseBy ? 'error' : 'mutedText'}
-        style={hasPhoto && styles.indented}
-      >
+      <AppText variant="caption" color={isPastUseBy ? 'error' : 'mutedText'}>
         {isPastUseBy ? t('relist.pastUseBy') : formatAllergenSummary(listing)}
       </AppText>
     </View>
@@ -65,10 +61,9 @@ const RelistRow = ({ listing, quantity, isPastUseBy, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  item: { gap: 2 },
+  item: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
-  indented: { marginLeft: PHOTO_SIZE + spacing.md },
 });
 
 export default RelistRow;

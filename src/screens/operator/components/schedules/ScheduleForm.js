@@ -8,16 +8,15 @@ import {
 } from '../../../../components';
 import FormScreen from '../../../../components/form/FormScreen';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { WEEKDAYS } from '../../forms/scheduleForm';
 import { useScheduleForm } from '../../hooks/useScheduleForm';
-import FormChips from '../form/FormChips';
 import FormSection from '../form/FormSection';
 import TimeRangeFields from '../form/TimeRangeFields';
 import ItemSummary from '../listings/ItemSummary';
+import WeekdayField from './WeekdayField';
 
 const ScheduleForm = ({ title, store, listing, schedule }) => {
   const { t } = useTranslation('storeListings');
-  const { formatMoney, formatWeekday } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { formik, confirmDeletion } = useScheduleForm({
     store,
     listing,
@@ -40,14 +39,7 @@ const ScheduleForm = ({ title, store, listing, schedule }) => {
         />
       </Card>
       <FormSection fieldNames={['weekdays', 'quantity']}>
-        <FormChips
-          name="weekdays"
-          label={t('schedules.weekdays')}
-          options={WEEKDAYS.map(weekday => ({
-            value: weekday,
-            label: formatWeekday(weekday),
-          }))}
-        />
+        <WeekdayField />
         <FormField
           name="quantity"
           label={t('schedules.quantity')}

@@ -15,6 +15,7 @@ import PlaceCandidateList from '../../../../components/location/PlaceCandidateLi
 import { useCurrentPosition } from '../../../../components/location/useCurrentPosition';
 import { usePlaceSearch } from '../../../../components/location/usePlaceSearch';
 import PinMap from '../../../../components/map/PinMap';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { isAddressLocated, MAX_ADDRESS_LENGTH } from '../../forms/storeForm';
 import { useStorePin } from '../../hooks/useStorePin';
 import { useScrollIntoView } from '../form/useScrollIntoView';
@@ -27,6 +28,7 @@ const AddressFields = () => {
   const search = usePlaceSearch(suggestPin);
   const { requestPosition, failure } = useCurrentPosition();
   const { viewRef, scrollIntoView } = useScrollIntoView();
+  const { isNarrow } = useLayoutSize();
   const isLocated = isAddressLocated(values);
   const needsChoice = isLocated
     ? !values.isPinConfirmed
@@ -80,7 +82,7 @@ const AddressFields = () => {
         address={values.locatedAddress}
         isInteractive
         onPress={movePin}
-        style={styles.map}
+        style={isNarrow ? styles.compactMap : styles.map}
       />
       {values.isPinConfirmed ? (
         <Notice tone="success" message={t('address.pinConfirmed')} />
@@ -130,6 +132,7 @@ const AddressFields = () => {
 
 const styles = StyleSheet.create({
   map: { height: 240 },
+  compactMap: { height: 160 },
 });
 
 export default AddressFields;

@@ -10,6 +10,7 @@ import {
   storeSchema,
   toStoreBody,
 } from '../../forms/storeForm';
+import SetupProgress from './SetupProgress';
 import StoreFormSections from './StoreFormSections';
 
 const NewStoreStep = ({ onCreated }) => {
@@ -27,6 +28,7 @@ const NewStoreStep = ({ onCreated }) => {
       formik={formik}
       title={t('setup.title')}
       subtitle={t('setup.detailsStep')}
+      headerContent={<SetupProgress stepNumber={1} />}
       footer={
         <Button title={t('setup.continue')} onPress={formik.submitForm} />
       }

@@ -13,6 +13,7 @@ import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { usePayoutSetup } from '../../hooks/usePayoutSetup';
+import SetupProgress from './SetupProgress';
 import StoreStatusNotice from './StoreStatusNotice';
 
 const PayoutStep = ({ store }) => {
@@ -50,6 +51,7 @@ const PayoutStep = ({ store }) => {
     <Screen
       title={t('setup.title')}
       subtitle={t('setup.payoutStep')}
+      headerContent={<SetupProgress stepNumber={2} />}
       footer={footer}
     >
       {payoutSetup.isIncomplete && (

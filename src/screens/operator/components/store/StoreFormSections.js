@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormField } from '../../../../components';
 import { STORE_TYPES, STORE_TYPE_ICONS } from '../../../../utils/enums';
@@ -34,6 +35,7 @@ const StoreFormSections = ({ store }) => {
         <FormChips
           name="type"
           label={t('details.type')}
+          chipStyle={styles.typeChip}
           options={STORE_TYPES.map(type => ({
             value: type,
             label: t(`common:storeTypes.${type}`),
@@ -81,5 +83,9 @@ const StoreFormSections = ({ store }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  typeChip: { flexGrow: 1, minWidth: '45%' },
+});
 
 export default StoreFormSections;

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { LIMITED_FONT_SCALE, radii, sizes, spacing, useTheme } from '../theme';
 import AppText from './AppText';
 import { TAB_ROLE } from './tabRole';
@@ -17,6 +18,7 @@ const SegmentedTabs = ({
   style,
 }) => {
   const { colors, isDark } = useTheme();
+  const { isNarrow } = useLayoutSize();
   const { track, content } = VARIANT_COLORS[variant];
   const selectedFill = isDark ? colors.primary : colors.surface;
   const selectedContent = isDark ? 'onPrimary' : 'primary';
@@ -47,7 +49,7 @@ const SegmentedTabs = ({
               variant="bodyStrong"
               color={isSelected ? selectedContent : content}
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              style={styles.label}
+              style={isNarrow ? styles.narrowLabel : styles.label}
             >
               {option.count ? `${option.label} ${option.count}` : option.label}
             </AppText>
@@ -66,10 +68,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     borderRadius: 13,
   },
   label: { fontSize: 14 },
+  narrowLabel: { fontSize: 13 },
 });
 
 export default SegmentedTabs;

@@ -13,7 +13,7 @@ const lightColors = {
   ...sharedColors,
   surface: '#FFFFFF',
   onPrimary: '#FFFFFF',
-  scrim: '#0C100C8C',
+  scrim: '#0E0E0E8C',
   shadow: '#1F2A1C14',
   star: '#B97D00',
   error: '#B3261E',
@@ -24,8 +24,8 @@ const lightColors = {
   successContainer: '#DFF3E4',
   info: '#1D4F91',
   infoContainer: '#E1ECFB',
-  neutral: '#54524C',
-  neutralContainer: '#EBEAE6',
+  neutral: '#525252',
+  neutralContainer: '#EBEBEB',
 };
 
 const darkColors = {
@@ -42,8 +42,8 @@ const darkColors = {
   successContainer: '#193D27',
   info: '#AECBFA',
   infoContainer: '#1B3152',
-  neutral: '#D0CEC7',
-  neutralContainer: '#373733',
+  neutral: '#D0D0D0',
+  neutralContainer: '#383838',
 };
 
 export const palettes = {

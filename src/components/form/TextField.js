@@ -11,6 +11,7 @@ import { useFieldReveal } from './useFieldReveal';
 
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
+/** `action` is a button beside the input, which shares its label and error. */
 const TextField = ({
   label,
   error,
@@ -19,6 +20,7 @@ const TextField = ({
   prefix,
   isPassword = false,
   hasCounter = false,
+  action,
   onFocus,
   onBlur,
   style,
@@ -50,58 +52,64 @@ const TextField = ({
       counter={hasCounter && `${value.length}/${maxLength}`}
       style={style}
     >
-      <View
-        style={[
-          fieldStyles.box,
-          getFieldColors(colors, { error, isFocused }),
-          !editable && fieldStyles.disabled,
-        ]}
-      >
-        {icon && <Icon name={icon} size={20} color="mutedText" />}
-        {prefix ? <AppText color="mutedText">{prefix}</AppText> : null}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error || hint}
-          placeholderTextColor={colors.mutedText}
-          cursorColor={colors.primary}
-          secureTextEntry={isPassword && !isRevealed}
-          // The button above an iOS number pad is in English by default.
-          inputAccessoryViewButtonLabel={
-            inputProps.returnKeyType === 'next'
-              ? t('actions.continue')
-              : t('actions.done')
-          }
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+      <View style={styles.row}>
+        <View
           style={[
-            fieldStyles.input,
-            multiline && styles.multiline,
-            { color: colors.text },
-            inputStyle,
+            fieldStyles.box,
+            styles.box,
+            getFieldColors(colors, { error, isFocused }),
+            !editable && fieldStyles.disabled,
           ]}
-          {...(isPassword && PASSWORD_PROPS)}
-          {...inputProps}
-        />
-        {isPassword && (
-          <IconButton
-            variant="plain"
-            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={
-              isRevealed
-                ? t('controls.hidePassword')
-                : t('controls.showPassword')
+        >
+          {icon && <Icon name={icon} size={20} color="mutedText" />}
+          {prefix ? <AppText color="mutedText">{prefix}</AppText> : null}
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error || hint}
+            placeholderTextColor={colors.mutedText}
+            cursorColor={colors.primary}
+            secureTextEntry={isPassword && !isRevealed}
+            // The button above an iOS number pad is in English by default.
+            inputAccessoryViewButtonLabel={
+              inputProps.returnKeyType === 'next'
+                ? t('actions.continue')
+                : t('actions.done')
             }
-            onPress={() => setIsRevealed(!isRevealed)}
-            style={fieldStyles.trailingButton}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            style={[
+              fieldStyles.input,
+              multiline && styles.multiline,
+              { color: colors.text },
+              inputStyle,
+            ]}
+            {...(isPassword && PASSWORD_PROPS)}
+            {...inputProps}
           />
-        )}
+          {isPassword && (
+            <IconButton
+              variant="plain"
+              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+              label={
+                isRevealed
+                  ? t('controls.hidePassword')
+                  : t('controls.showPassword')
+              }
+              onPress={() => setIsRevealed(!isRevealed)}
+              style={fieldStyles.trailingButton}
+            />
+          )}
+        </View>
+        {action}
       </View>
     </FieldFrame>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  box: { flex: 1 },
   multiline: {
     minHeight: 104,
     paddingTop: spacing.md,

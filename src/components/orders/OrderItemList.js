@@ -4,7 +4,7 @@ import Divider from '../Divider';
 import AmountRow from './AmountRow';
 import OrderItemRow from './OrderItemRow';
 
-/** `children` follow the total. */
+/** `children` continue the sum below the total, and hold its emphasized result. */
 const OrderItemList = ({ order, children }) => {
   const { t } = useTranslation('orders');
 
@@ -15,7 +15,7 @@ const OrderItemList = ({ order, children }) => {
       ))}
       <Divider />
       <AmountRow
-        isTotal
+        isTotal={!children}
         label={t('items.total')}
         amountCents={order.totalCents}
         currency={order.currency}

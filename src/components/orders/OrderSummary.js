@@ -12,17 +12,17 @@ const OrderSummary = ({ order, subtitle, children }) => {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <AppText variant="cardTitle">
+      <View>
+        <View style={styles.heading}>
+          <AppText variant="cardTitle" style={styles.title}>
             {t('orderTitle', { number: order.number })}
           </AppText>
-          <AppText variant="secondary" color="mutedText" numberOfLines={2}>
-            {subtitle}
+          <AppText variant="cardTitle" color="primary" style={styles.total}>
+            {formatMoney(order.totalCents, order.currency)}
           </AppText>
         </View>
-        <AppText variant="cardTitle" color="primary" style={styles.total}>
-          {formatMoney(order.totalCents, order.currency)}
+        <AppText variant="secondary" color="mutedText" numberOfLines={2}>
+          {subtitle}
         </AppText>
       </View>
       <OrderLines items={order.items} />
@@ -33,8 +33,8 @@ const OrderSummary = ({ order, subtitle, children }) => {
 
 const styles = StyleSheet.create({
   summary: { gap: 10 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  title: { flexGrow: 1 },
   total: { fontFamily: fonts.extraBold },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

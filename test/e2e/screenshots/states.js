@@ -23,7 +23,7 @@ const respondWith = (status, json) => (context, scene) =>
 const waitForContent = ({ page }) =>
   expect(
     page
-      .getByRole('progressbar', { name: 'Loading' })
+      .getByRole('progressbar', { name: 'Loading', exact: true })
       .filter({ visible: true }),
   ).toHaveCount(0);
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, FieldFrame, TextField } from '../../../../components';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button, TextField } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { fonts, sizes, spacing } from '../../../../theme';
+import { fonts } from '../../../../theme';
 
 const CODE_LENGTH = 6;
 const SEPARATORS = /[\s-]/g;
@@ -46,23 +46,20 @@ const CodeEntry = ({ verification }) => {
   };
 
   return (
-    <FieldFrame label={t('verify.codeLabel')}>
-      <View style={styles.row}>
-        <TextField
-          aria-label={t('verify.codeLabel')}
-          style={styles.field}
-          placeholder={t('verify.codePlaceholder')}
-          value={text}
-          error={getFieldError()}
-          editable={isOnline}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onChangeText={changeText}
-          onSubmitEditing={submitCode}
-          inputStyle={text ? styles.code : undefined}
-        />
+    <TextField
+      label={t('verify.codeLabel')}
+      placeholder={t('verify.codePlaceholder')}
+      value={text}
+      error={getFieldError()}
+      editable={isOnline}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="go"
+      onChangeText={changeText}
+      onSubmitEditing={submitCode}
+      inputStyle={text ? styles.code : undefined}
+      action={
         <Button
           title={t('verify.submit')}
           disabled={!isOnline}
@@ -70,15 +67,13 @@ const CodeEntry = ({ verification }) => {
           onPress={submitCode}
           style={styles.button}
         />
-      </View>
-    </FieldFrame>
+      }
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
-  button: { minWidth: 104, minHeight: sizes.field },
+  button: { minWidth: 104 },
   code: { fontFamily: fonts.extraBold, fontSize: 20, letterSpacing: 4 },
 });
 

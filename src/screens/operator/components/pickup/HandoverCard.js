@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, Divider, Mascot } from '../../../../components';
+import { AppText, Button, Card, Mascot } from '../../../../components';
 import OrderLines from '../../../../components/orders/OrderLines';
 import { useAnimatedTransition } from '../../../../hooks/useAnimatedTransition';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
-import { spacing, useTheme } from '../../../../theme';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
+import { radii, spacing, useTheme } from '../../../../theme';
 import { getRemainingQuantity } from '../../../../utils/orderRefunds';
 
 const MASCOT_SCALE = { inputRange: [0, 0.8, 1], outputRange: [0.3, 1.2, 1] };
@@ -12,6 +13,7 @@ const MASCOT_SCALE = { inputRange: [0, 0.8, 1], outputRange: [0.3, 1.2, 1] };
 const HandoverCard = ({ order, onDismiss }) => {
   const { t } = useTranslation('storeOrders');
   const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useLayoutSize();
   const progress = useAnimatedTransition(1, 0);
   const items = order.items.filter(item => getRemainingQuantity(item) > 0);
   const title = t('verify.collected', { number: order.number });
@@ -29,27 +31,27 @@ const HandoverCard = ({ order, onDismiss }) => {
 
   return (
     <Animated.View style={{ opacity: progress }}>
-      <Card style={{ borderColor: colors.success }}>
-        <View style={styles.heading}>
+      <Card>
+        <View
+          style={[styles.banner, { backgroundColor: colors.successContainer }]}
+        >
           <Animated.View
-            style={[
-              styles.mascot,
-              {
-                backgroundColor: colors.successContainer,
-                transform: [{ scale: progress.interpolate(MASCOT_SCALE) }],
-              },
-            ]}
+            style={{
+              transform: [{ scale: progress.interpolate(MASCOT_SCALE) }],
+            }}
           >
-            <Mascot pose="success" size={60} />
+            <Mascot pose="success" size={isNarrow || hasLargeText ? 56 : 96} />
           </Animated.View>
           <View style={styles.titles}>
-            <AppText variant="sectionTitle" color="success">
+            <AppText
+              variant={isNarrow ? 'sectionTitle' : 'headline'}
+              color="success"
+            >
               {title}
             </AppText>
-            <AppText color="mutedText">{instruction}</AppText>
+            <AppText variant="bodyStrong">{instruction}</AppText>
           </View>
         </View>
-        <Divider />
         <OrderLines items={items} />
         <Button
           title={t('verify.nextCustomer')}
@@ -63,9 +65,14 @@ const HandoverCard = ({ order, onDismiss }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  mascot: { padding: 6, borderRadius: 36 },
-  titles: { flex: 1 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.field,
+  },
+  titles: { flex: 1, gap: 2 },
 });
 
 export default HandoverCard;

@@ -19,11 +19,11 @@ const ScannerPanel = ({ isVerifying, onScan }) => {
   const [hasFailed, setHasFailed] = useState(false);
 
   if (!isOnline) {
-    return <ScannerPlaceholder icon="wifi-off" reason="offline" />;
+    return <ScannerPlaceholder reason="offline" />;
   }
   if (hasFailed || permission.status === 'unavailable') {
     return (
-      <ScannerPlaceholder icon="camera-off-outline" reason="unavailable">
+      <ScannerPlaceholder reason="unavailable">
         {hasFailed && (
           <Button
             title={t('common:actions.retry')}
@@ -37,7 +37,6 @@ const ScannerPanel = ({ isVerifying, onScan }) => {
   if (['denied', 'blocked'].includes(permission.status)) {
     return (
       <ScannerPlaceholder
-        icon={permission.needsSettings ? 'camera-off-outline' : 'qrcode-scan'}
         reason={permission.needsSettings ? 'blocked' : 'denied'}
       >
         {permission.status === 'denied' && (

@@ -30,8 +30,8 @@ const MetricTiles = ({ sales, value, onChange }) => {
     >
       {METRICS.map(metric => {
         const isSelected = Boolean(onChange) && metric === value;
-        const flexBasis =
-          metric === 'netCents' ? '100%' : MIN_TILE_WIDTH * fontScale;
+        const isHeadline = metric === 'netCents';
+        const flexBasis = isHeadline ? '100%' : MIN_TILE_WIDTH * fontScale;
         const labelColor = isSelected ? 'primary' : 'mutedText';
         return (
           <Card
@@ -53,6 +53,7 @@ const MetricTiles = ({ sales, value, onChange }) => {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={isHeadline && styles.headline}
             >
               {formatMetric(metric, sales.totals[metric])}
             </AppText>
@@ -64,12 +65,15 @@ const MetricTiles = ({ sales, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  headline: { fontSize: 34, lineHeight: 42 },
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xs,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
 });
 

@@ -16,7 +16,7 @@ const SalesSkeleton = () => {
       {Array.from({ length: 4 }, (_, index) => (
         <Card key={index} style={index === 0 ? styles.fullWidth : styles.tile}>
           <Skeleton width="70%" />
-          <Skeleton width="50%" height={24} />
+          <Skeleton width="50%" height={index === 0 ? 36 : 24} />
         </Card>
       ))}
       <Card style={styles.fullWidth}>
@@ -28,7 +28,7 @@ const SalesSkeleton = () => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flex: 1, minWidth: '25%' },
   fullWidth: { width: '100%' },
 });

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { radii, spacing, useTheme } from '../../../../theme';
+import {
+  LIMITED_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from '../../../../theme';
 
 const VARIANT_COLORS = {
   sent: { fill: 'primary', border: 'primary', content: 'onPrimary' },
@@ -38,6 +43,7 @@ const MessageBubble = ({ variant, authorName, text, sentAt }) => {
         variant="caption"
         color="mutedText"
         numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.caption}
       >
         {`${formatDateTime(sentAt)} · ${authorName}`}

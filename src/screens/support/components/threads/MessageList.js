@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useThreadLabels } from '../../hooks/useThreadLabels';
 import MessageBubble from './MessageBubble';
 import MessageSkeleton from './MessageSkeleton';
+import ThreadIntroduction from './ThreadIntroduction';
 
 const getVariant = ({ authorRole }, side) => {
   if (authorRole === 'system') {
@@ -27,6 +28,9 @@ const MessageList = ({ conversation, ref }) => {
   // The thread determines each message's side, so its state is shown first.
   const query = thread ? messagesQuery : threadQuery;
 
+  const isFirstMessageLoaded =
+    Boolean(thread && query.currentData) && !query.hasNextPage;
+
   const renderMessage = ({ item: message }) => (
     <MessageBubble
       variant={getVariant(message, side)}
@@ -44,6 +48,7 @@ const MessageList = ({ conversation, ref }) => {
       renderItem={renderMessage}
       skeleton={<MessageSkeleton />}
       onRefresh={thread && threadQuery.refetch}
+      footer={side === 'user' && isFirstMessageLoaded && <ThreadIntroduction />}
       header={
         thread?.status === 'closed' && (
           <Notice tone="success" message={t('thread.closed')} />

@@ -38,7 +38,11 @@ const ThreadOrderCard = ({ thread: { order, isStoreOrder } }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, borderRadius: radii.button },
+  card: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
 });
 
 export default ThreadOrderCard;

@@ -2,9 +2,9 @@ export const toDataUrl = png =>
   `data:image/png;base64,${png.toString('base64')}`;
 
 /** Writes a screenshot of the `main` element of `html` to `path`. */
-export const renderHtml = async (browser, html, { path, ...pageOptions }) => {
-  const page = await browser.newPage(pageOptions);
+export const renderHtml = async (browser, html, { path, viewport }) => {
+  const page = await browser.newPage({ viewport });
   await page.setContent(html);
-  await page.locator('main').screenshot({ path, omitBackground: true });
+  await page.locator('main').screenshot({ path });
   await page.close();
 };

@@ -33,7 +33,7 @@ const waitForPaint = async () => {
   await Promise.allSettled([
     ...document
       .getAnimations()
-      .filter(animation => animation instanceof CSSTransition)
+      .filter(animation => animation.transitionProperty)
       .map(transition => transition.finished),
     ...[...document.images].map(image => image.decode()),
   ]);

@@ -3,14 +3,19 @@
 MAX_TOTAL_CENTS = 99_999_999
 DEFAULT_MINIMUM_TOTAL_CENTS = 50
 MINIMUM_TOTALS_CENTS = {
+    "AED": 200,
     "CZK": 1500,
     "DKK": 250,
     "GBP": 30,
+    "HKD": 400,
     "HUF": 17500,
+    "MXN": 1000,
+    "MYR": 200,
     "NOK": 300,
     "PLN": 200,
     "RON": 200,
     "SEK": 300,
+    "THB": 1000,
 }
 # The processor's presentment currencies. The three-decimal ones are left out: only accounts in some
 # countries have them, and their amounts must end in 0, which prices and fees do not guarantee.

@@ -28,6 +28,10 @@ class PaymentRequestRejectedError(PaymentGatewayError):
         self.code = code
 
 
+class AmountTooSmallError(PaymentRequestRejectedError):
+    """The amount is below the processor's minimum, which follows exchange rates."""
+
+
 class InvalidWebhookError(PaymentGatewayError):
     """A webhook request has an invalid signature, timestamp or body."""
 

@@ -7,6 +7,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from lastloaf.gateways.payment import (
+    AmountTooSmallError,
     PaymentIntent,
     PaymentProcessorUnavailableError,
     PaymentRequestRejectedError,
@@ -80,10 +81,15 @@ class StripePaymentGateway:
         if store_country_code not in self._platform_countries:
             parameters["on_behalf_of"] = payout_account_id
         # An intent behind a 5xx is harmless: nobody received its client secret.
-        intent = create_once(
-            f"order-{order_id}",
-            lambda key: self._client.post("/v1/payment_intents", parameters, key),
-        )
+        try:
+            intent = create_once(
+                f"order-{order_id}",
+                lambda key: self._client.post("/v1/payment_intents", parameters, key),
+            )
+        except PaymentRequestRejectedError as error:
+            if error.code == "amount_too_small":
+                raise AmountTooSmallError(str(error), error.code) from error
+            raise
         return parse_payment_intent(intent)
 
     def get_payment_intent(self, payment_intent_id: str) -> PaymentIntent:

@@ -16,9 +16,13 @@ from lastloaf.accounts.locks import lock_users
 from lastloaf.accounts.models import User
 from lastloaf.config import get_config
 from lastloaf.database import db
-from lastloaf.errors import ConflictError, UnauthorizedError
+from lastloaf.errors import ConflictError, InvalidInputError, UnauthorizedError
 from lastloaf.gateways import get_gateways
-from lastloaf.gateways.payment import PaymentIntent, PaymentRequestRejectedError
+from lastloaf.gateways.payment import (
+    AmountTooSmallError,
+    PaymentIntent,
+    PaymentRequestRejectedError,
+)
 from lastloaf.listings.models import Listing
 from lastloaf.orders.cancellation import cancel_unpaid_order
 from lastloaf.orders.locks import lock_order
@@ -127,12 +131,15 @@ def create_payment_intent(order: Order) -> PaymentIntent:
             payout_account_id=str(order.store.payout_account_id),
             store_country_code=order.store.country_code,
         )
-    except PaymentRequestRejectedError:
+    except PaymentRequestRejectedError as error:
         # A replay would be rejected too, so the order ends and the app starts a new one.
         lock_order(order)
         if order.status is OrderStatus.PENDING_PAYMENT:
             cancel_unpaid_order(order, CancelReason.PAYMENT_FAILED)
         db.session.commit()
+        if isinstance(error, AmountTooSmallError):
+            message = f"total {order.total_cents} is below the processor's minimum"
+            raise InvalidInputError(message, code="totalBelowMinimum") from error
         raise
     return attach_payment_intent(order, intent)
 

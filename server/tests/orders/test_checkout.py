@@ -140,6 +140,14 @@ def test_total_outside_the_processor_limits_is_refused(client, price_cents, code
     assert get_error(post_checkout(client, create_user(), {listing: 5})) == (422, code)
 
 
+def test_total_that_only_the_processor_finds_too_small_is_explained(client, monkeypatch):
+    monkeypatch.setattr("lastloaf.currencies.DEFAULT_MINIMUM_TOTAL_CENTS", 1)
+
+    response = post_checkout(client, create_user(), {create_listing(price_cents=9): 1})
+
+    assert get_error(response) == (422, "totalBelowMinimum")
+
+
 @pytest.mark.parametrize(("line_count", "field_code"), [(0, "required"), (51, "tooLong")])
 def test_cart_size_is_limited(client, line_count, field_code):
     items = [{"listingId": uuid4(), "quantity": 1} for _ in range(line_count)]

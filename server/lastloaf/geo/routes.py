@@ -6,12 +6,12 @@ from lastloaf.api.openapi import Blueprint
 from lastloaf.api.pagination import Page, build_page_schema
 from lastloaf.extensions import limiter
 from lastloaf.geo import commands, countries, geocoding, reverse, tiles
-from lastloaf.geo.models import Postcode, Town
+from lastloaf.geo.labels import describe_location
 from lastloaf.geo.points import Point
 from lastloaf.geo.schemas import (
-    CountryQuerySchema,
     CountrySchema,
     GeocodeQuerySchema,
+    LanguageQuerySchema,
     LocationSchema,
     PointSchema,
     TileMetadataSchema,
@@ -29,23 +29,25 @@ blueprint.cli.add_command(commands.load_gazetteer)
 @blueprint.doc(security=[])
 @blueprint.arguments(GeocodeQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, build_page_schema(LocationSchema))
-def geocode_query(query: str, country_code: str | None) -> Page[Town | Postcode]:
+def geocode_query(query: str, country_code: str | None, language: str) -> Page[dict[str, object]]:
     """List the candidates for a postcode, town or address, with `countryCode` ranked first."""
-    return Page(geocoding.geocode_query(query, country_code and country_code.upper()))
+    locations = geocoding.geocode_query(query, country_code and country_code.upper())
+    return Page([describe_location(location, language) for location in locations])
 
 
 @blueprint.get("/geocode/reverse")
 @blueprint.doc(security=[])
 @blueprint.arguments(PointSchema, location="query")
 @blueprint.response(200, TownSchema)
-def reverse_geocode_point(point: Point) -> Town:
+def reverse_geocode_point(point: Point) -> dict[str, object]:
     """Get the town that a point is in or near."""
-    return reverse.get_enclosing_town(point)
+    town = reverse.get_enclosing_town(point)
+    return describe_location(town) | {"time_zone": town.time_zone}
 
 
 @blueprint.get("/countries")
 @blueprint.doc(security=[])
-@blueprint.arguments(CountryQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(LanguageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, build_page_schema(CountrySchema))
 def list_countries(language: str) -> Page[countries.CountryDescription]:
     """List every country with its currency and time zones."""

@@ -4,8 +4,6 @@ from marshmallow import fields, post_load, validate
 
 from lastloaf.api.fields import Coordinate, Length, Range, Text
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
-from lastloaf.geo.countries import get_country_name
-from lastloaf.geo.models import Postcode, Town
 from lastloaf.geo.points import Point
 
 
@@ -18,31 +16,24 @@ class PointSchema(BaseSchema):
         return Point(**data)
 
 
-class GeocodeQuerySchema(BaseSchema):
+class LanguageQuerySchema(BaseSchema):
+    language = fields.String(load_default="en", validate=validate.OneOf(["en", "es"]))
+
+
+class GeocodeQuerySchema(LanguageQuerySchema):
     query = Text(required=True, validate=Length(1, 200))
     country_code = fields.String(load_default=None, validate=Length(max=3))
 
 
 class LocationSchema(ResponseSchema):
-    label = fields.Method("build_label", metadata={"type": "string"})
+    label = fields.String()
     name = fields.String()
     point = fields.Nested(PointSchema)
     country_code = fields.String()
 
-    def build_label(self, location: Town | Postcode) -> str:
-        name = (
-            f"{location.code} {location.name}" if isinstance(location, Postcode) else location.name
-        )
-        region = "" if location.region == location.name else location.region
-        return ", ".join(filter(None, [name, region, get_country_name(location.country_code)]))
-
 
 class TownSchema(LocationSchema):
     time_zone = fields.String()
-
-
-class CountryQuerySchema(BaseSchema):
-    language = fields.String(load_default="en", validate=validate.OneOf(["en", "es"]))
 
 
 class CountrySchema(ResponseSchema):

@@ -62,6 +62,10 @@ def test_repeated_postcode_lists_the_largest_city_first(client) -> None:
     assert [label.split(", ")[-1] for label in labels] == ["Germany", "United States", "Estonia"]
 
 
+def test_country_is_named_in_the_requested_language(client) -> None:
+    assert list_labels(client, "Metz", language="es")[0].endswith("Francia")
+
+
 def test_former_name_ranks_below_current_names(client) -> None:
     assert list_labels(client, "Portland")[-1] == "Sandusky, Ohio, United States"
 

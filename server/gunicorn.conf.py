@@ -37,6 +37,8 @@ def pre_request(worker, request):
 
 
 def post_worker_init(worker):
+    # This debugging aid keeps each greenlet's spawning stack, about 4 KB a socket.
+    gevent.config.track_greenlet_tree = False
     gevent.spawn(close_sockets_on_shutdown, worker)
 
 

@@ -15,6 +15,8 @@ STRICT_TRANSPORT_SECURITY = "max-age=31536000"
 def init_response_headers(app: Flask) -> None:
     app.config.update(
         COMPRESS_ALGORITHM="gzip",
+        # Higher levels take more CPU to shrink a page by a few percent.
+        COMPRESS_LEVEL=1,
         # HTML pages reflect their query beside a secret, which compression would leak (BREACH).
         COMPRESS_MIMETYPES=["application/json"],
         COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,

@@ -34,7 +34,11 @@ LISTING_COLUMNS = (
     Listing.pickup_start,
     Listing.pickup_end,
 )
-STORE_COLUMNS = (Store.name.label("store_name"), Store.time_zone)
+STORE_COLUMNS = (
+    cast(Store.id, Text).label("store_id_text"),
+    Store.name.label("store_name"),
+    Store.time_zone,
+)
 
 
 def serialize_summary(row: Row[*tuple[Any, ...]], distance_km: float | None) -> dict[str, object]:
@@ -52,7 +56,7 @@ def serialize_summary(row: Row[*tuple[Any, ...]], distance_km: float | None) -> 
         "pickupStart": row.pickup_start.isoformat().replace("+00:00", "Z"),
         "pickupEnd": row.pickup_end.isoformat().replace("+00:00", "Z"),
         "distanceKm": distance_km,
-        "store": {"id": str(row.store_id), "name": row.store_name, "timeZone": row.time_zone},
+        "store": {"id": row.store_id_text, "name": row.store_name, "timeZone": row.time_zone},
     }
 
 

@@ -5,7 +5,7 @@ const baseConfig = require('../../../playwright.config');
 
 module.exports = defineConfig(baseConfig, {
   testDir: '.',
-  testMatch: ['captureScenes.js', 'captureReadmeStrip.js', 'sceneCoverage*.js'],
+  testMatch: ['captureScenes.js', 'captureReadmeStrip.js', '*.spec.js'],
   outputDir: path.join(ROOT_DIRECTORY, baseConfig.outputDir),
   globalSetup: path.join(ROOT_DIRECTORY, baseConfig.globalSetup),
   metadata: { hasDemo: true },

@@ -21,7 +21,7 @@ const ListingOverview = ({ listing, availability }) => {
 
   return (
     <>
-      <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
+      <View style={!hasLargeText && styles.heading}>
         <View style={styles.titles}>
           <AppText variant={isTitleLong ? 'sectionTitle' : 'headline'}>
             {listing.title}
@@ -30,7 +30,7 @@ const ListingOverview = ({ listing, availability }) => {
             role="link"
             accessibilityHint={t('listing.openStore')}
             onPress={openStore}
-            style={styles.storeLink}
+            style={[styles.storeLink, !hasLargeText && styles.tightStoreLink]}
           >
             <AppText
               variant="secondary"
@@ -63,15 +63,15 @@ const ListingOverview = ({ listing, availability }) => {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stackedHeading: { gap: spacing.sm },
   titles: { flexGrow: 1, flexShrink: 1 },
   storeLink: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.md,
   },
+  // The touch target is taller than one line of regular text.
+  tightStoreLink: { marginVertical: -spacing.md },
   storeName: { flexShrink: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

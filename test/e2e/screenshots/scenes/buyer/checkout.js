@@ -11,16 +11,25 @@ const openCart = [openOffer, pressButton('Increase quantity'), addToCart];
 export const openPaymentSheet = [...openCart, pressButton('Checkout')];
 
 const createOwnOffer = async ({ api, origin }) => {
-  await api.createListing(await api.createStore());
-  return { account: await api.createBuyer(), point: origin };
+  const listing = await api.createListing(await api.createStore());
+  return { account: await api.createBuyer(), point: origin, data: { listing } };
 };
 
-const createPaymentScene = (name, cardNumber, expectedText) => ({
+const pauseListing = ({ api, data: { listing } }) =>
+  api.patch(listing.operator, `/listings/${listing.id}`, { status: 'paused' });
+
+const createPaymentScene = (
+  name,
+  cardNumber,
+  expectedText,
+  extraSteps = [],
+) => ({
   screen: 'Cart',
   name,
   setUp: createOwnOffer,
   steps: [
     openPaymentSheet,
+    extraSteps,
     ({ page }) => payByCard(page, cardNumber),
     waitForText(expectedText),
   ],
@@ -36,6 +45,9 @@ export const CHECKOUT_SCENES = [
     states: [...FORM_STATES, 'longText'],
   },
   createPaymentScene('declined', CARDS.declined, /was declined/),
+  createPaymentScene('offerEnded', CARDS.success, /no longer available/, [
+    pauseListing,
+  ]),
   createPaymentScene('bank', CARDS.threeDSecure, 'Confirm with your bank'),
   {
     ...createPaymentScene('paid', CARDS.success, 'It’s yours!'),

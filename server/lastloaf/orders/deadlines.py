@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from lastloaf.database import db, get_current_time
 from lastloaf.gateways.payment import PaymentGatewayError
@@ -28,11 +29,14 @@ CONFIRMATION_REMINDER_LEAD_TIME = timedelta(minutes=30)
 PICKUP_GRACE_PERIOD = timedelta(hours=2)
 # While the processor is slow, unbounded runs would pile up and occupy every worker thread.
 MAX_RUN_DURATION = timedelta(seconds=30)
+# About as many as fit in that time.
+MAX_RUN_ORDER_COUNT = 3000
 
 
 @dataclass(frozen=True)
 class Deadline:
     name: str
+    time_column: InstrumentedAttribute[datetime]
     build_condition: Callable[[datetime], ColumnElement[bool]]
     # Runs with the order locked, and must make the condition false.
     apply: Callable[[Order], None]
@@ -41,10 +45,11 @@ class Deadline:
 
 
 def find_due_order_ids(
-    deadline: Deadline, now: datetime, *conditions: ColumnElement[bool]
+    deadline: Deadline, now: datetime, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> Sequence[UUID]:
     statement = select(Order.id).where(deadline.build_condition(now), *conditions)
-    return db.session.scalars(statement).all()
+    # PostgreSQL expects most open orders to be due. Without ORDER BY and LIMIT it reads them all.
+    return db.session.scalars(statement.order_by(deadline.time_column).limit(limit)).all()
 
 
 def enforce_deadline(deadline: Deadline) -> None:
@@ -53,7 +58,7 @@ def enforce_deadline(deadline: Deadline) -> None:
     Runs may overlap. Orders that a run does not reach in MAX_RUN_DURATION are left to the next.
     """
     now = get_current_time()
-    for order_id in find_due_order_ids(deadline, now):
+    for order_id in find_due_order_ids(deadline, now, limit=MAX_RUN_ORDER_COUNT):
         try:
             enforce_for_order(deadline, get_order(order_id), now)
         except Exception:
@@ -98,6 +103,7 @@ def refund_unfulfilled_order(order: Order) -> None:
 
 PAYMENT_TIMEOUT = Deadline(
     name="payment timeout",
+    time_column=Order.created_at,
     build_condition=lambda now: and_(
         Order.status == OrderStatus.PENDING_PAYMENT, Order.created_at <= now - MAX_PAYMENT_DURATION
     ),
@@ -107,6 +113,7 @@ PAYMENT_TIMEOUT = Deadline(
 
 CONFIRMATION_REMINDER = Deadline(
     name="confirmation reminder",
+    time_column=Order.pickup_start,
     build_condition=lambda now: and_(
         Order.status == OrderStatus.PAID,
         Order.confirmation_reminder_sent_at.is_(None),
@@ -117,6 +124,7 @@ CONFIRMATION_REMINDER = Deadline(
 
 READY_REMINDER = Deadline(
     name="ready reminder",
+    time_column=Order.pickup_start,
     build_condition=lambda now: and_(
         Order.status == OrderStatus.CONFIRMED,
         Order.ready_reminder_sent_at.is_(None),
@@ -127,6 +135,7 @@ READY_REMINDER = Deadline(
 
 NO_SHOW = Deadline(
     name="no-show",
+    time_column=Order.pickup_end,
     build_condition=lambda now: and_(
         Order.status == OrderStatus.READY, Order.pickup_end <= now - PICKUP_GRACE_PERIOD
     ),
@@ -135,6 +144,7 @@ NO_SHOW = Deadline(
 
 UNFULFILLED_REFUND = Deadline(
     name="unfulfilled refund",
+    time_column=Order.pickup_end,
     build_condition=lambda now: and_(
         Order.status.in_([OrderStatus.PAID, OrderStatus.CONFIRMED]),
         Order.pickup_end <= now - PICKUP_GRACE_PERIOD,

@@ -14,11 +14,13 @@ const OrderLines = ({ items }) => {
       {items.map(item => (
         <View key={item.id} style={styles.line}>
           <Photo uri={item.photoUrl} style={styles.photo} />
-          <AppText variant="bodyStrong">
-            {t('lines.quantity', { quantity: getRemainingQuantity(item) })}
-          </AppText>
           <View style={styles.texts}>
-            <AppText>{item.title}</AppText>
+            <AppText>
+              <AppText variant="bodyStrong">
+                {t('lines.quantity', { quantity: getRemainingQuantity(item) })}
+              </AppText>{' '}
+              <AppText>{item.title}</AppText>
+            </AppText>
             {item.refundedQuantity > 0 && (
               <AppText variant="caption" color="warning">
                 {t('lines.missing', { count: item.refundedQuantity })}

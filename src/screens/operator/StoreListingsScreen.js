@@ -71,7 +71,11 @@ const StoreListingsScreen = ({ navigation }) => {
           <>
             <StoreStatusNotice />
             {canRelist && group === 'current' && (
-              <RelistSection store={store} query={suggestionsQuery} />
+              <RelistSection
+                store={store}
+                query={suggestionsQuery}
+                isErrorHidden={listingsQuery.isError}
+              />
             )}
           </>
         }

@@ -6,6 +6,7 @@ import OrderFactsCard from '../../components/orders/OrderFactsCard';
 import OrderItemList from '../../components/orders/OrderItemList';
 import OrderTimeline from '../../components/orders/OrderTimeline';
 import RefundList from '../../components/orders/RefundList';
+import StaffOrderSkeleton from '../../components/orders/StaffOrderSkeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreOrder } from '../../hooks/useStoreOrder';
 import { isOrderOpen } from '../../utils/orderProgress';
@@ -55,7 +56,7 @@ const StoreOrderDetailScreen = ({ navigation, route }) => {
         )
       }
     >
-      <QueryState query={orderQuery}>
+      <QueryState query={orderQuery} skeleton={<StaffOrderSkeleton />}>
         {() => (
           <>
             <OrderTimeline order={order} />

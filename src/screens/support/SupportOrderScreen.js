@@ -1,12 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetSupportOrderQuery } from '../../api';
-import { Card, InfoRow, MenuRow, QueryState, Screen } from '../../components';
+import {
+  Card,
+  InfoRow,
+  MenuRow,
+  Notice,
+  QueryState,
+  Screen,
+} from '../../components';
 import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
 import OrderFactsCard from '../../components/orders/OrderFactsCard';
 import OrderItemList from '../../components/orders/OrderItemList';
 import OrderTimeline from '../../components/orders/OrderTimeline';
 import RefundList from '../../components/orders/RefundList';
+import StaffOrderSkeleton from '../../components/orders/StaffOrderSkeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { isOrderSold } from '../../utils/orderRefunds';
@@ -41,9 +49,12 @@ const SupportOrderScreen = ({ route }) => {
         )
       }
     >
-      <QueryState query={orderQuery}>
+      <QueryState query={orderQuery} skeleton={<StaffOrderSkeleton />}>
         {({ buyer, store }) => (
           <>
+            {order.owedCents > 0 && (
+              <Notice message={t('refund.failedNotice')} />
+            )}
             <OrderTimeline order={order} />
             <OrderFactsCard order={order}>
               <InfoRow

@@ -47,7 +47,11 @@ export const openScene = async (fixtures, scene, state = 'populated') => {
       await STATES[state].beforeLoad?.(context, scene);
     },
   });
-  await context.page.getByRole('button').first().waitFor();
+  await context.page
+    .getByRole('button')
+    .or(context.page.getByRole('tab'))
+    .first()
+    .waitFor();
   for (const step of (scene.steps ?? []).flat()) {
     await step(context);
   }

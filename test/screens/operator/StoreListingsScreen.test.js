@@ -52,6 +52,15 @@ test('a row shows its status and stock', async () => {
   ).toBeTruthy();
 });
 
+test('a suspended store’s active listing is shown as hidden', async () => {
+  await renderListings({
+    listings: [buildListing()],
+    ownStore: buildOwnStore({ status: 'suspended' }),
+  });
+
+  expect(await screen.findByText('Hidden')).toBeTruthy();
+});
+
 test('the header totals today’s sales', async () => {
   const pickupStart = new Date().toISOString();
   await renderListings({

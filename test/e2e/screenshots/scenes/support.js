@@ -1,13 +1,19 @@
-import { DETAIL_STATES, LIST_STATES, TEXT_STATES } from '../states';
 import accounts from '../../../../dev/demo/accounts.json';
+import { CARDS, expect } from '../../support';
+import { getDemoAccount } from '../openScene';
+import { DETAIL_STATES, LIST_STATES, TEXT_STATES } from '../states';
 import {
   openMenuItem,
   pressButton,
   pressControl,
   pressKey,
   pressTab,
+  waitForText,
 } from '../steps';
 
+// A periodic task opens the thread of a failed refund every 30 seconds.
+const REFUND_FAILURE_TIMEOUT_MS = 80_000;
+const INBOX_PATH = /^\/support\/inbox$/;
 const MESSAGE_LIST_PATH = /\/messages$/;
 
 const openThreads = openMenuItem('Help and support');
@@ -21,6 +27,33 @@ const searchOrders = query => [
 
 const findBuyerOrders = searchOrders(accounts.logins.buyer.email);
 const openOrder = [...findBuyerOrders, pressButton(/^Order \d+/)];
+
+const linkToClosedThread = async ({ api }) => {
+  const account = await api.createBuyer();
+  const { id } = await api.post(account, '/support/threads', {
+    body: 'Never mind, I found my pickup code.',
+  });
+  await api.post(
+    await getDemoAccount(api, 'support'),
+    `/support/threads/${id}/close`,
+  );
+  return { account, link: `support/${id}` };
+};
+
+const linkToFailedRefundThread = async ({ api }) => {
+  const listing = await api.createListing(await api.createStore());
+  const { id, buyer } = await api.createPaidOrder(listing, {
+    card: CARDS.refundFails,
+  });
+  await api.post(buyer, `/orders/${id}/cancel`);
+  const listThreads = async () =>
+    (await api.get(buyer, '/support/threads')).items;
+  await expect
+    .poll(listThreads, { timeout: REFUND_FAILURE_TIMEOUT_MS })
+    .toHaveLength(1);
+  const [thread] = await listThreads();
+  return { link: `inbox/${thread.id}` };
+};
 
 const USER_SCENES = [
   {
@@ -40,12 +73,30 @@ const USER_SCENES = [
     name: 'new',
     steps: [openThreads, pressButton('New conversation')],
   },
+  {
+    screen: 'SupportThread',
+    name: 'closed',
+    setUp: linkToClosedThread,
+    steps: [waitForText('This conversation is closed')],
+  },
 ];
 
 const AGENT_SCENES = [
-  { screen: 'Inbox', request: /^\/support\/inbox$/, states: LIST_STATES },
+  { screen: 'Inbox', request: INBOX_PATH, states: LIST_STATES },
   { screen: 'Inbox', name: 'answered', steps: [pressTab('Answered')] },
-  { screen: 'Inbox', name: 'closed', steps: [pressTab('Closed')] },
+  {
+    screen: 'Inbox',
+    name: 'closed',
+    steps: [pressTab('Closed')],
+    request: INBOX_PATH,
+    states: ['empty'],
+  },
+  {
+    screen: 'SupportThread',
+    name: 'failedRefund',
+    setUp: linkToFailedRefundThread,
+    steps: [waitForText('Open the order to send it again')],
+  },
   {
     screen: 'SupportThread',
     name: 'agent',
@@ -72,6 +123,16 @@ const AGENT_SCENES = [
       openOrder,
       pressButton('Refund order'),
       pressControl('radio', 'Poor quality'),
+    ],
+  },
+  {
+    screen: 'SupportOrder',
+    name: 'failedRefund',
+    setUp: linkToFailedRefundThread,
+    steps: [
+      waitForText('Open the order to send it again'),
+      pressButton(/^Order \d+\s*Fog/),
+      waitForText('Send $4.99 again'),
     ],
   },
   { screen: 'Menu', steps: [pressTab('Menu')] },

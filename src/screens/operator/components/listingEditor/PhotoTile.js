@@ -28,11 +28,12 @@ const PhotoTile = ({ photo, number, progress, onRetry, onRemove, style }) => {
           <Tag label={t('photos.cover')} tone="surface" />
         )}
         {!photo.url && !photo.error && (
-          <>
+          <View
+            style={[styles.uploadStatus, { backgroundColor: colors.surface }]}
+          >
             <AppText
               aria-hidden
               variant="label"
-              color="onHeader"
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {t('photos.uploadingStatus')}
@@ -41,7 +42,7 @@ const PhotoTile = ({ photo, number, progress, onRetry, onRemove, style }) => {
               fraction={progress}
               label={t('photos.uploading', { number })}
             />
-          </>
+          </View>
         )}
         {photo.error && (
           <IconButton
@@ -70,8 +71,14 @@ const styles = StyleSheet.create({
   overlay: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: spacing.xs,
+
     padding: spacing.sm,
+  },
+  uploadStatus: {
+    gap: 2,
+    padding: spacing.sm,
+    paddingTop: spacing.xs,
+    borderRadius: 10,
   },
   removeButton: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
   removeIcon: {

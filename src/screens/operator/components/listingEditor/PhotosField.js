@@ -11,11 +11,13 @@ import {
   useFieldError,
 } from '../../../../components';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
-import { radii, spacing, useTheme } from '../../../../theme';
+import { radii, sizes, spacing, useTheme } from '../../../../theme';
 import { MAX_PHOTO_COUNT } from '../../forms/listingSchema';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import PhotoSourceSheet from './PhotoSourceSheet';
 import PhotoTile from './PhotoTile';
+
+const COLUMN_COUNT = 2;
 
 const PhotosField = () => {
   const { t } = useTranslation('storeListings');
@@ -60,6 +62,7 @@ const PhotosField = () => {
             style={[
               styles.tile,
               styles.addTile,
+              photos.length === COLUMN_COUNT && styles.addRow,
               {
                 backgroundColor: colors.primaryContainer,
                 borderColor: colors.fieldOutline,
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: radii.field,
   },
+  addRow: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.button },
 });
 
 export default PhotosField;

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { InfoRow, Notice, Tag } from '../../../../components';
+import { AppText, Notice, Tag } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { spacing } from '../../../../theme';
 import { getNetCents, getPercentSaved } from '../../../../utils/money';
 
 /** Renders nothing until both prices are valid. */
@@ -17,20 +19,22 @@ const PriceSummary = ({ store, originalPriceCents, priceCents }) => {
 
   return (
     <>
-      <InfoRow
-        title={t('editor.net', { amount: formatMoney(netCents, currency) })}
-        subtitle={t('editor.fee', {
-          percent: formatNumber(platformFeePercent),
-        })}
-        trailing={
+      <View>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" style={styles.netAmount}>
+            {t('editor.net', { amount: formatMoney(netCents, currency) })}
+          </AppText>
           <Tag
             tone="discount"
             label={t('editor.percentSaved', {
               percent: getPercentSaved(originalPriceCents, priceCents),
             })}
           />
-        }
-      />
+        </View>
+        <AppText variant="secondary" color="mutedText">
+          {t('editor.fee', { percent: formatNumber(platformFeePercent) })}
+        </AppText>
+      </View>
       {priceCents < minimumTotalCents && (
         <Notice
           tone="info"
@@ -42,5 +46,15 @@ const PriceSummary = ({ store, originalPriceCents, priceCents }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  netAmount: { flexShrink: 1 },
+});
 
 export default PriceSummary;

@@ -5,14 +5,14 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import RelistCard from './RelistCard';
 
 /** Has no skeleton, because a store may have nothing to relist. */
-const RelistSection = ({ store, query }) => {
+const RelistSection = ({ store, query, isErrorHidden }) => {
   const { t } = useTranslation('storeListings');
   const isOnline = useIsOnline();
 
   if (query.data) {
     return <RelistCard store={store} suggestions={query.data} />;
   }
-  return query.isError && isOnline ? (
+  return query.isError && isOnline && !isErrorHidden ? (
     <Notice
       tone="warning"
       message={t('relist.loadFailed')}

@@ -7,7 +7,6 @@ const HEIGHT = 140;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_RADIUS = 8;
 const BAR_WIDTH_RATIO = 0.64;
-const OFF_PEAK_OPACITY = 0.6;
 const GRID_LINE_OFFSETS = [0.5, HEIGHT / 2, HEIGHT - 0.5];
 
 /** Scales non-negative `values` so that the largest fills the height. */
@@ -38,7 +37,6 @@ const BarChart = ({ values }) => {
               height={barHeight}
               rx={Math.min(MAX_BAR_RADIUS, barWidth / 3, barHeight / 2)}
               fill={value > 0 ? colors.primary : colors.outline}
-              fillOpacity={value > 0 && value < maxValue ? OFF_PEAK_OPACITY : 1}
             />
           );
         })}

@@ -44,7 +44,11 @@ const MetricTiles = ({ sales, value, onChange }) => {
             })}
             style={[styles.tile, { flexBasis }, isSelected && selectedColors]}
           >
-            <AppText variant="label" color={labelColor}>
+            <AppText
+              variant="label"
+              color={labelColor}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {t(`metrics.${metric}`)}
             </AppText>
             <AppText

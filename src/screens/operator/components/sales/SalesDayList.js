@@ -1,13 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  AppText,
-  Card,
-  Divider,
-  InfoRow,
-  SectionTitle,
-} from '../../../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Divider, SectionTitle } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { hasSalesActivity } from '../../../../utils/sales';
 import { useMetricFormatter } from '../../hooks/useMetricFormatter';
@@ -44,15 +38,15 @@ const SalesDayList = ({ sales: { currency, days } }) => {
             <Fragment key={day.date}>
               {index > 0 && <Divider />}
               <View accessible>
-                <InfoRow
-                  title={formatDate(day.date)}
-                  subtitle={describeDay(day)}
-                  trailing={
-                    <AppText variant="bodyStrong" color="primary">
-                      {formatMoney(day.netCents, currency)}
-                    </AppText>
-                  }
-                />
+                <View style={styles.heading}>
+                  <AppText variant="bodyStrong">{formatDate(day.date)}</AppText>
+                  <AppText variant="bodyStrong" color="primary">
+                    {formatMoney(day.netCents, currency)}
+                  </AppText>
+                </View>
+                <AppText variant="secondary" color="mutedText">
+                  {describeDay(day)}
+                </AppText>
               </View>
             </Fragment>
           ))}
@@ -60,5 +54,13 @@ const SalesDayList = ({ sales: { currency, days } }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});
 
 export default SalesDayList;

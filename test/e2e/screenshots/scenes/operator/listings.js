@@ -1,19 +1,11 @@
 import { getPhotoPath } from '../../../support';
-import { DETAIL_STATES, LIST_STATES, TEXT_STATES } from '../../states';
-import {
-  pressButton,
-  pressControl,
-  pressTab,
-  scrollToText,
-  waitForText,
-} from '../../steps';
+import { DETAIL_STATES, TEXT_STATES } from '../../states';
+import { pressButton, pressControl, pressTab, scrollToText } from '../../steps';
 import {
   createDraftStore,
   createEmptyStore,
   createSuspendedStore,
 } from './setUp';
-
-const LISTING_LIST_PATH = /^\/stores\/[^/]+\/listings$/;
 
 export const openListings = pressTab('Listings');
 export const openActions = [openListings, pressButton(/^Morning pastry box/)];
@@ -31,7 +23,17 @@ const pickPhoto = handleRoute => async context => {
 };
 
 const LIST_SCENES = [
-  { steps: [openListings], request: LISTING_LIST_PATH, states: LIST_STATES },
+  {
+    steps: [openListings],
+    request: /^\/stores\/[^/]+\/(listings|relist-suggestions)$/,
+    states: DETAIL_STATES,
+  },
+  {
+    name: 'relistOnly',
+    steps: [openListings, scrollToText('Publish 6 listings')],
+    request: /^\/stores\/[^/]+\/listings$/,
+    states: ['empty'],
+  },
   {
     name: 'ended',
     steps: [openListings, pressTab('Ended')],
@@ -85,7 +87,7 @@ const EDITOR_SCENES = [
     steps: [
       openPhotoSources,
       pickPhoto(route => route.abort()),
-      waitForText(/^Retry|^Try again/),
+      ({ page }) => page.getByLabel('Retry photo 1').waitFor(),
     ],
   },
 ];

@@ -33,9 +33,10 @@ export const locationSlice = createSlice({
       // A returning user with no place goes to Home, which has the place entry.
       state.isPromptDismissed =
         !isNewUser && !api.endpoints.register.matchFulfilled(action);
-      if (user.homePoint) {
-        state.place = { point: user.homePoint, name: null, source: 'manual' };
-      }
+      // A position that arrived after the previous user signed out is dropped too.
+      state.place = user.homePoint
+        ? { point: user.homePoint, name: null, source: 'manual' }
+        : null;
     }),
   selectors: {
     selectPlace: state => state.place,

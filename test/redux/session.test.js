@@ -126,6 +126,33 @@ describe('signing out', () => {
     );
   });
 
+  test('discards a response that arrives afterwards', async () => {
+    const { store } = await createTestStore();
+    const order = buildBuyerOrder();
+    fakeApi.on('GET /orders/{id}', async () => {
+      await store.dispatch(signOut());
+      return order;
+    });
+
+    await callEndpoint(store, 'getOrder', order.id);
+    await new Promise(setImmediate);
+
+    expect(JSON.stringify(store.getState())).not.toContain(order.pickupCode);
+  });
+
+  test('keeps a late position from the next user', async () => {
+    const { store } = await createTestStore();
+    fakeApi.on('POST /auth/login', buildSession());
+    await store.dispatch(signOut());
+    store.dispatch(
+      placeChanged({ point: POINT, name: null, source: 'device' }),
+    );
+
+    await callEndpoint(store, 'login', {});
+
+    expect(selectPlace(store.getState())).toBeNull();
+  });
+
   test('unregisters the device', async () => {
     const { store } = await createTestStore();
 

@@ -37,11 +37,16 @@ export const getStoreTags = storeId => [
   'ScheduleList',
 ];
 
-/** Tags of the data that socket events keep current. */
+/** Every tag type of the three functions above, which socket events invalidate. */
 export const LIVE_TAGS = [
+  'Impact',
   'Order',
   'OrderList',
   'OwnStore',
+  'Sales',
+  'ScheduleList',
+  'Store',
+  'StoreListingList',
   'Thread',
   'ThreadList',
 ];

@@ -68,11 +68,27 @@ describe('an open order is refetched', () => {
 
     await trigger(services);
 
-    await waitFor(() =>
-      expect(fakeApi.getRequests('GET /orders/{id}')).toHaveLength(2),
-    );
+    await waitForRequestCount('GET /orders/{id}', 2);
   });
 });
+
+test.each([
+  ['getStoreOrders', 'GET /stores/{id}/orders'],
+  ['getStoreListings', 'GET /stores/{id}/listings'],
+  ['getSales', 'GET /stores/{id}/sales'],
+])(
+  '%s is refetched when the socket reconnects',
+  async (endpointName, route) => {
+    const { store } = await renderLifecycle({ mode: 'operator' });
+    await act(() =>
+      callEndpoint(store, endpointName, { storeId: buildId(200) }),
+    );
+
+    await emitFromServer('connect');
+
+    await waitForRequestCount(route, 2);
+  },
+);
 
 test("another order's update refetches the list but not this order", async () => {
   fakeApi.on('GET /orders', buildPage());

@@ -6,23 +6,22 @@ import {
   Notice,
   Screen,
   SectionTitle,
-  useToast,
 } from '../../components';
 import AllergenChips from '../../components/listings/AllergenChips';
 import { useAllergenFilter } from '../../hooks/useAllergenFilter';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 
-const AllergenFilterScreen = ({ navigation }) => {
+const AllergenFilterScreen = () => {
   const { t } = useTranslation('browse');
-  const { showToast } = useToast();
+  const onSaved = useCloseWithToast(t('allergenFilter.saved'));
   const filter = useAllergenFilter();
   const allowLeave = useLeaveConfirmation(filter.isDirty);
 
   const handleSave = async () => {
     if (await filter.save()) {
-      showToast(t('allergenFilter.saved'));
       allowLeave();
-      navigation.goBack();
+      onSaved();
     }
   };
 

@@ -9,13 +9,13 @@ import {
   getSubmitKeyProps,
 } from '../../components/form/returnKeys';
 import SubmitButton from '../../components/form/SubmitButton';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { usePasswordForm } from './hooks/usePasswordForm';
-import { useSavedExit } from './hooks/useSavedExit';
 
 const PasswordScreen = () => {
   const { t } = useTranslation('account');
   const newPasswordRef = useRef(null);
-  const onSaved = useSavedExit(t('password.saved'));
+  const onSaved = useCloseWithToast(t('password.saved'));
   const { formik, needsCurrentPassword } = usePasswordForm(onSaved);
 
   return (

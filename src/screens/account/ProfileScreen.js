@@ -10,10 +10,10 @@ import FormScreen from '../../components/form/FormScreen';
 import { getSubmitKeyProps } from '../../components/form/returnKeys';
 import SubmitButton from '../../components/form/SubmitButton';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectUser } from '../../redux/sessionSlice';
 import { validateProfile } from '../../utils/accountValidators';
-import { useSavedExit } from './hooks/useSavedExit';
 
 const MONTH_OPTIONS = { month: 'long', year: 'numeric' };
 
@@ -26,7 +26,7 @@ const ProfileScreen = () => {
     initialValues: { displayName: user.displayName },
     validate: validateProfile,
     save: updateMe,
-    onSaved: useSavedExit(t('profile.saved')),
+    onSaved: useCloseWithToast(t('profile.saved')),
   });
 
   return (

@@ -3,29 +3,24 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components';
 import PinMap from '../../components/map/PinMap';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { selectPlace } from '../../redux/locationSlice';
 import { radii, spacing } from '../../theme';
 import PlaceEntry from './components/location/PlaceEntry';
 import { useSearchArea } from './hooks/useSearchArea';
 
-const ChangeLocationScreen = ({ navigation }) => {
+const ChangeLocationScreen = () => {
   const { t } = useTranslation('location');
   const { place } = useSearchArea();
   const point = useSelector(state => selectPlace(state)?.point);
-
-  // A slow position fix can arrive after the user has left the screen.
-  const goBackIfFocused = () => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const closeScreen = useCloseScreen();
 
   return (
     <Screen
       title={t('change.title')}
       subtitle={t('change.subtitle', { place })}
     >
-      <PlaceEntry onPlaceChange={goBackIfFocused} />
+      <PlaceEntry onPlaceChange={closeScreen} />
       {point && <PinMap point={point} address={place} style={styles.map} />}
     </Screen>
   );

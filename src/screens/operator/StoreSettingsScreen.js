@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateStoreMutation } from '../../api';
-import { Button, useToast } from '../../components';
+import { Button } from '../../components';
 import FormScreen from '../../components/form/FormScreen';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import { createValidator } from '../../utils/forms';
 import ClosedUntilCard from './components/store/ClosedUntilCard';
@@ -12,9 +13,8 @@ import StoreFormSections from './components/store/StoreFormSections';
 import StoreStatusNotice from './components/store/StoreStatusNotice';
 import { storeSchema, toStoreChanges, toStoreValues } from './forms/storeForm';
 
-const StoreSettingsScreen = ({ navigation }) => {
+const StoreSettingsScreen = () => {
   const { t } = useTranslation('storeSetup');
-  const { showToast } = useToast();
   const { data: store } = useOwnStore();
   const [updateStore] = useUpdateStoreMutation();
   const [initialValues] = useState(() => toStoreValues(store));
@@ -26,10 +26,7 @@ const StoreSettingsScreen = ({ navigation }) => {
         storeId: store.id,
         ...toStoreChanges(initialValues, values),
       }),
-    onSaved: () => {
-      showToast(t('settings.saved'));
-      navigation.goBack();
-    },
+    onSaved: useCloseWithToast(t('settings.saved')),
   });
 
   return (

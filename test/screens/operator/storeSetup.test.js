@@ -169,6 +169,22 @@ describe('payouts', () => {
   });
 });
 
+test('a save that ends after its screen was left closes no other screen', async () => {
+  let respond;
+  fakeApi.on(UPDATE_ROUTE, new Promise(resolve => (respond = resolve)));
+  const { navigationRef } = await renderScreen(StoreSettingsScreen, {
+    mode: 'operator',
+  });
+  await pressButton('Save changes');
+  await pressButton('Back');
+  await act(async () => navigationRef.navigate('Schedules'));
+
+  await act(async () => respond(buildOwnStore()));
+  await screen.findByText('Store updated');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Schedules');
+});
+
 describe('settings', () => {
   beforeEach(async () => {
     fakeApi.on(UPDATE_ROUTE, buildOwnStore());

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import {
 } from '../../../api';
 import { useToast } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { createValidator } from '../../../utils/forms';
 import { getChangedFields } from '../forms/changes';
 import { createListingSchema } from '../forms/listingSchema';
@@ -15,7 +15,7 @@ import { LISTING_FIELD_NAMES, toListingBody } from '../forms/listingValues';
 
 export const useListingForm = ({ store, listing, initialValues }) => {
   const { t } = useTranslation('storeListings');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const [createListing] = useCreateListingMutation();
   const [updateListing] = useUpdateListingMutation();
@@ -47,7 +47,7 @@ export const useListingForm = ({ store, listing, initialValues }) => {
     if (onSuccess) {
       onSuccess(savedListing);
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

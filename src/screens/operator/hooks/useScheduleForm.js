@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import {
   useCreateScheduleMutation,
   useDeleteScheduleMutation,
@@ -8,6 +7,8 @@ import {
 } from '../../../api';
 import { useDialog, useToast } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useMutationToast } from '../../../hooks/useMutationToast';
 import { createValidator } from '../../../utils/forms';
 import {
   createScheduleValues,
@@ -15,11 +16,11 @@ import {
   toScheduleBody,
   toScheduleValues,
 } from '../forms/scheduleForm';
-import { useMutationToast } from '../../../hooks/useMutationToast';
 
 export const useScheduleForm = ({ store, listing, schedule }) => {
   const { t } = useTranslation('storeListings');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dialog = useDialog();
   const { showToast } = useToast();
   const reportMutation = useMutationToast();
@@ -40,7 +41,9 @@ export const useScheduleForm = ({ store, listing, schedule }) => {
     save: values => saveSchedule(toScheduleBody(values)),
     onSaved: () => {
       showToast(t('schedules.saved'));
-      navigation.popTo('Schedules');
+      if (navigation.isFocused()) {
+        navigation.popTo('Schedules');
+      }
     },
   });
 
@@ -59,7 +62,7 @@ export const useScheduleForm = ({ store, listing, schedule }) => {
       ))
     ) {
       allowLeave();
-      navigation.goBack();
+      closeScreen();
     }
   };
 

@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePendingPress } from '../hooks/usePendingPress';
 import { radii, sizes, spacing, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { DialogOpenContext } from './overlays/DialogOpenContext';
 import Touchable from './Touchable';
 
 const VARIANT_COLORS = {
@@ -27,8 +29,10 @@ const Button = ({
 }) => {
   const { colors } = useTheme();
   const { isPending, handlePress } = usePendingPress(onPress);
+  const isDialogOpen = useContext(DialogOpenContext);
   const { fill, content } = VARIANT_COLORS[variant];
-  const isBusy = isLoading || isPending;
+  // Waiting for the user's answer in a dialog is not progress.
+  const isBusy = isLoading || (isPending && !isDialogOpen);
 
   return (
     <Touchable

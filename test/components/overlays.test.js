@@ -1,10 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { BottomSheet, Button, useDialog, useToast } from '../../src/components';
+import { pressButton } from '../helpers/interactions';
 import { renderComponent } from './renderComponent';
-
-const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const Trigger = ({ onPress }) => {
   const dialog = useDialog();
@@ -47,6 +45,24 @@ test('a second dialog appears after the first is closed', async () => {
   await pressButton('OK');
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('a button shows no progress behind its dialog', async () => {
+  await runTrigger(({ dialog }) => dialog.confirm({ title: 'Delete?' }));
+
+  expect(
+    screen.getByLabelText('Open', { includeHiddenElements: true }),
+  ).not.toBeBusy();
+});
+
+test('a button shows progress once its dialog is answered', async () => {
+  await runTrigger(({ dialog }) =>
+    dialog.confirm({ title: 'Delete?' }).then(() => new Promise(() => {})),
+  );
+
+  await pressButton('Confirm');
+
+  expect(screen.getByLabelText('Open')).toBeBusy();
 });
 
 test('a toast disappears after four seconds', async () => {

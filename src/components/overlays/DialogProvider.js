@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Dialog from './Dialog';
+import { DialogOpenContext } from './DialogOpenContext';
 
 const DialogContext = createContext(null);
 
@@ -43,7 +44,9 @@ const DialogProvider = ({ children }) => {
         aria-hidden={Boolean(request)}
         style={styles.content}
       >
-        {children}
+        <DialogOpenContext value={Boolean(request)}>
+          {children}
+        </DialogOpenContext>
       </View>
       {request && <Dialog {...request.options} onClose={closeDialog} />}
     </DialogContext>

@@ -30,9 +30,7 @@ const pressButton = async name => {
 const acceptBatch = async (name, dialogTitle) => {
   await pressButton(name);
   await screen.findByText(dialogTitle);
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', { name, busy: false })),
-  );
+  await pressButton(name);
 };
 
 test('a tab shows its order count', async () => {

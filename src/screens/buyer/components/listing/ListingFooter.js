@@ -37,11 +37,6 @@ const ListingFooter = ({ listing, availability }) => {
   );
   const total = formatMoney(quantity * listing.priceCents, listing.currency);
 
-  // Returns no promise: the button would show progress behind the prompt.
-  const handleAdd = () => {
-    addToCart(quantity);
-  };
-
   return (
     <View style={styles.row}>
       <Stepper
@@ -55,7 +50,7 @@ const ListingFooter = ({ listing, availability }) => {
             ? t('listing.updateCart', { total })
             : t('listing.addToCart', { total })
         }
-        onPress={handleAdd}
+        onPress={() => addToCart(quantity)}
         style={styles.button}
       />
     </View>

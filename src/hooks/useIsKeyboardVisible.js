@@ -1,16 +1,3 @@
-import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-export const useIsKeyboardVisible = () => {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
-};
+export const useIsKeyboardVisible = () => useKeyboardHeight() > 0;

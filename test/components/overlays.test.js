@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { BottomSheet, Button, useDialog, useToast } from '../../src/components';
 import { pressButton } from '../helpers/interactions';
+import { KEYBOARD_HEIGHT, showKeyboard } from '../helpers/keyboard';
 import { renderComponent } from './renderComponent';
 
 const Trigger = ({ onPress }) => {
@@ -63,6 +64,20 @@ test('a button shows progress once its dialog is answered', async () => {
   await pressButton('Confirm');
 
   expect(screen.getByLabelText('Open')).toBeBusy();
+});
+
+test('a toast appears above an open keyboard', async () => {
+  await renderComponent(
+    <Trigger onPress={({ showToast }) => showToast('Saved')} />,
+  );
+  await showKeyboard();
+
+  await pressButton('Open');
+
+  const { bottom } = StyleSheet.flatten(
+    screen.getByTestId('toast').props.style,
+  );
+  expect(bottom).toBeGreaterThan(KEYBOARD_HEIGHT);
 });
 
 test('a toast disappears after four seconds', async () => {

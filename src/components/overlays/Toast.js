@@ -7,15 +7,14 @@ import Notice from '../Notice';
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 92;
 
-const Toast = ({ message, tone }) => {
+const Toast = ({ message, tone, keyboardHeight }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const opacity = useAnimatedTransition(1, 0);
+  const bottom = keyboardHeight + insets.bottom + BOTTOM_OFFSET;
 
   return (
-    <Animated.View
-      style={[styles.toast, { opacity, bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <Animated.View testID="toast" style={[styles.toast, { opacity, bottom }]}>
       <Notice
         tone={tone}
         title={message}

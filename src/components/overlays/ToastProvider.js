@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import Toast from './Toast';
 
 const TOAST_DURATION_MS = 4000;
@@ -10,6 +11,8 @@ export const useToast = () => useContext(ToastContext);
 /** Shows one toast at a time: a new one replaces the current one. */
 const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
+  // Read here, because a Toast mounts after the keyboard's event.
+  const keyboardHeight = useKeyboardHeight();
   const actions = useMemo(
     () => ({
       showToast: (message, { tone = 'success' } = {}) =>
@@ -29,7 +32,9 @@ const ToastProvider = ({ children }) => {
   return (
     <ToastContext value={actions}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {toast && (
+        <Toast key={toast.message} keyboardHeight={keyboardHeight} {...toast} />
+      )}
     </ToastContext>
   );
 };

@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectIsSignedIn } from '../../../src/redux/sessionSlice';
 import SignInScreen from '../../../src/screens/auth/SignInScreen';
@@ -7,6 +6,7 @@ import SignUpScreen from '../../../src/screens/auth/SignUpScreen';
 import { buildSession } from '../../fakes/fixtures';
 import { fakeApi, renderScreen } from '../../helpers';
 import { expectText, fillField, pressButton } from '../../helpers/interactions';
+import { showKeyboard } from '../../helpers/keyboard';
 
 describe('SignInScreen', () => {
   const submitSignIn = async (email = 'maya@example.com') => {
@@ -55,11 +55,7 @@ describe('SignInScreen', () => {
     await renderScreen(SignInScreen, { user: null });
     const tagline = screen.getByText(/Good food from local shops/);
 
-    await act(async () =>
-      DeviceEventEmitter.emit('keyboardDidShow', {
-        endCoordinates: { screenY: 500, height: 344 },
-      }),
-    );
+    await showKeyboard();
 
     expect(tagline).not.toBeOnTheScreen();
   });

@@ -51,8 +51,8 @@ test.each([
 
 test.each([
   ['2027-01-10T20:00:30Z', 'just now'],
-  ['2027-01-10T19:56Z', '4 min ago'],
-  ['2027-01-10T17:40Z', '2 h ago'],
+  ['2027-01-10T19:56Z', '4\u00A0min ago'],
+  ['2027-01-10T17:40Z', '2\u00A0h ago'],
   ['2027-01-09T19:00Z', '1 day ago'],
   ['2027-01-07T19:00Z', '3 days ago'],
 ])('formatTimeAgo shows %s as "%s"', (instant, expected) => {
@@ -60,8 +60,8 @@ test.each([
 });
 
 test.each([
-  ['2027-01-11T00:12Z', 'Pickup opens in 1 h 18 min'],
-  ['2027-01-11T02:00Z', 'Pickup closes in 30 min'],
+  ['2027-01-11T00:12Z', 'Pickup opens in 1\u00A0h 18\u00A0min'],
+  ['2027-01-11T02:00Z', 'Pickup closes in 30\u00A0min'],
   ['2027-01-11T02:30Z', 'Pickup has closed'],
 ])('at %s the pickup countdown is "%s"', (now, expected) => {
   expect(

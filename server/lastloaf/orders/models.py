@@ -73,7 +73,7 @@ class Order(Entity):
         build_partial_index("open_code", "store_id", "pickup_code", where=IS_OPEN, unique=True),
         build_partial_index("open_buyer", "buyer_id", "pickup_start", "id", where=IS_OPEN),
         build_partial_index(
-            "open_store", "store_id", "status", "pickup_start", "id", where=IS_OPEN
+            "open_store", "store_id", "status", "pickup_start", "number", where=IS_OPEN
         ),
         build_partial_index("open_pickup_end", "status", "pickup_end", where=IS_OPEN),
         build_partial_index("payment_timeout", "created_at", where="status = 'pendingPayment'"),

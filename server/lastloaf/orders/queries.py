@@ -86,11 +86,11 @@ def list_buyer_orders(
 def list_store_orders(
     store: Store, group: StoreOrderGroup | None, cursor: str | None, limit: int
 ) -> Page[Order]:
-    """List an open group by earliest pickup, and others most recently paid first."""
+    """List an open group by earliest pickup, then number, and others most recently paid first."""
     statement = select_orders().where(build_store_order_condition(store))
     if group in OPEN_GROUP_STATUSES:
         statement = statement.where(Order.status == OPEN_GROUP_STATUSES[group])
-        return paginate(statement, [Order.pickup_start, Order.id], cursor, limit)
+        return paginate(statement, [Order.pickup_start, Order.number], cursor, limit)
     if group is StoreOrderGroup.DONE:
         statement = statement.where(Order.status.not_in(OPEN_STATUSES))
     return paginate(statement, [Order.paid_at, Order.id], cursor, limit, descending=True)

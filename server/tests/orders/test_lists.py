@@ -92,6 +92,15 @@ def test_open_orders_are_sorted_by_pickup_start(client):
     assert list_values(page, "number") == [early_order.number, late_order.number]
 
 
+def test_open_orders_with_one_pickup_start_are_sorted_by_number(client):
+    listing = create_listing(quantity_total=8)
+    numbers = [create_paid_order(listing).number for _ in range(8)]
+
+    page = get_store_page(client, listing.store, group="new")
+
+    assert list_values(page, "number") == numbers
+
+
 def test_cursor_continues_after_the_last_order(client):
     listing = create_listing()
     orders = [create_paid_order(listing) for _ in range(3)]

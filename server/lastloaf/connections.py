@@ -1,7 +1,6 @@
 """Avoiding PostgreSQL round trips, which cost a short request more CPU than its queries do."""
 
 from collections.abc import Callable
-from contextlib import suppress
 from functools import wraps
 from time import monotonic
 from typing import ParamSpec, TypeVar
@@ -9,7 +8,7 @@ from typing import ParamSpec, TypeVar
 import psycopg
 from sqlalchemy import Engine, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DisconnectionError, OperationalError
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from lastloaf.database import db
@@ -36,16 +35,6 @@ def ping_idle_connections(engine: Engine) -> None:
                 engine.dialect.do_ping(connection)
             except psycopg.OperationalError as error:
                 raise DisconnectionError(str(error)) from error
-
-
-def end_read_transaction() -> None:
-    """End a transaction that has only read, keeping the connection's prepared statements.
-
-    Closing the session would send ROLLBACK, on which psycopg discards them all.
-    """
-    # The results are already loaded, so losing the connection now is harmless.
-    with suppress(OperationalError):
-        db.session.commit()
 
 
 def without_transaction(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:

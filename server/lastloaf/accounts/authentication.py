@@ -1,15 +1,17 @@
 """Route decorators that read the bearer token's user from the database on each request."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from functools import wraps
 from typing import ParamSpec, TypeVar, cast
 
 from flask import g, request
+from sqlalchemy.exc import OperationalError
 
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
-from lastloaf.connections import end_read_transaction
 from lastloaf.errors import ForbiddenError, UnauthorizedError
+from lastloaf.read_transactions import end_read_transaction
 
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
@@ -25,7 +27,9 @@ def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, 
         g.current_user = get_token_user(claims.user_id, claims.token_version)
         g.token_claims = claims
         response = view(*args, **kwargs)
-        end_read_transaction()
+        # The response is complete and nothing is left to write, so a lost connection is harmless.
+        with suppress(OperationalError):
+            end_read_transaction()
         return response
 
     return authenticate_request

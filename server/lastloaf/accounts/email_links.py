@@ -15,6 +15,7 @@ from lastloaf.background import enqueue_after_commit
 from lastloaf.database import db, get_current_time
 from lastloaf.emails.translations import Language
 from lastloaf.errors import UnauthorizedError
+from lastloaf.read_transactions import end_read_transaction
 
 
 def request_email_link(email: str, language: Language) -> str:
@@ -40,6 +41,7 @@ def redeem_email_link(code: str, verifier: str) -> UserSession:
             EmailLink.verifier_digest == digest_verifier(verifier), EmailLink.expires_at > now
         )
     )
+    end_read_transaction()
     if link is None or not verify_password(code, link.code_hash) or not consume_link(link):
         message = "code is expired, already redeemed or not for this verifier"
         raise UnauthorizedError(message, code="invalidEmailLink")

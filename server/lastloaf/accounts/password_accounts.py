@@ -12,6 +12,7 @@ from lastloaf.accounts.users import find_user_by_email
 from lastloaf.database import db, get_current_time
 from lastloaf.emails.translations import Language
 from lastloaf.errors import ConflictError, InvalidFieldError, UnauthorizedError
+from lastloaf.read_transactions import end_read_transaction
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=15)
 
@@ -37,8 +38,7 @@ def register_user(email: str, password: str, display_name: str, language: Langua
 
 def log_in(email: str, password: str) -> UserSession:
     user = find_user_by_email(email)
-    # Return the connection to the pool while the password is hashed.
-    db.session.commit()
+    end_read_transaction()
     is_correct = verify_password(password, user.password_hash if user else None)
     if user is None or not is_correct:
         raise UnauthorizedError("email or password is incorrect", code="invalidCredentials")
@@ -49,6 +49,7 @@ def change_password(
     user: User, claims: TokenClaims, password: str, current_password: str | None
 ) -> UserSession:
     """Set the password, revoke every token and return a new session for the caller."""
+    end_read_transaction()
     if user.has_password and not is_password_reset_allowed(claims):
         check_current_password(user, current_password)
     password_hash = hash_password(password)

@@ -29,6 +29,7 @@ from lastloaf.listings.image_processing import (
 )
 from lastloaf.listings.models import Photo
 from lastloaf.listings.photo_urls import PhotoSize
+from lastloaf.read_transactions import end_read_transaction
 
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)
 DELETION_BATCH_SIZE = 200
@@ -39,8 +40,7 @@ _decoder_semaphore = BoundedSemaphore(1)
 
 def create_photo(owner: User, file: IO[bytes]) -> Photo:
     """Store `file` in both sizes. It expires unless a listing uses it."""
-    # Return the connection to the pool for the duration of the decoding.
-    db.session.commit()
+    end_read_transaction()
     image = run_in_decoder_thread(file)
     if not lock_users(owner.id):
         raise UnauthorizedError(f"user {owner.id} was deleted")

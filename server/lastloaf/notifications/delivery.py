@@ -14,6 +14,7 @@ from lastloaf.gateways.email import EmailRejectedError, EmailUnavailableError
 from lastloaf.gateways.push import PushUnavailableError
 from lastloaf.notifications.messages import build_notification_email, build_push_message
 from lastloaf.notifications.models import Notification, NotificationKind, NotificationStatus
+from lastloaf.read_transactions import end_read_transaction
 
 logger = logging.getLogger(__name__)
 
@@ -23,8 +24,7 @@ ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 def deliver_notification(notification_id: UUID) -> None:
     notification = Notification.acquire_lease(notification_id)
     user = db.session.get(User, notification.user_id) if notification else None
-    # Return the connection to the pool before the remote calls.
-    db.session.commit()
+    end_read_transaction()
     if notification is None or user is None:
         return
 

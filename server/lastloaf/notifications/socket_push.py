@@ -11,6 +11,7 @@ from lastloaf.database import db, get_current_time
 from lastloaf.gateways.push import PushMessage
 from lastloaf.notifications.events import SocketEvent, get_device_room, publish_event
 from lastloaf.notifications.models import Device
+from lastloaf.read_transactions import end_read_transaction
 
 # Every reinstallation generates a new token, so the oldest ones are removed.
 MAX_DEVICES_PER_USER = 10
@@ -41,8 +42,7 @@ class SocketPushGateway:
 
     def send(self, user_id: UUID, message: PushMessage) -> bool:
         tokens = db.session.scalars(select(Device.token).where(Device.user_id == user_id)).all()
-        # Return the connection to the pool before the remote call.
-        db.session.commit()
+        end_read_transaction()
         payload = {name: str(value) for name, value in asdict(message).items()}
         rooms = [get_device_room(user_id, token) for token in tokens]
         publish_event(SocketEvent.PUSH, payload, rooms)

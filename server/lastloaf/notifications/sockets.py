@@ -12,12 +12,12 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from lastloaf.accounts.models import User
 from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
-from lastloaf.connections import end_read_transaction
 from lastloaf.database import db, get_current_time
 from lastloaf.errors import ServiceUnavailableError, UnauthorizedError
 from lastloaf.extensions import socketio
 from lastloaf.notifications.device_tokens import is_device_token
 from lastloaf.notifications.events import get_device_room, get_user_room
+from lastloaf.read_transactions import end_read_transaction
 
 logger = logging.getLogger(__name__)
 

@@ -20,6 +20,7 @@ from lastloaf.orders.pickup_codes import generate_pickup_code
 from lastloaf.orders.refunds import refund_order
 from lastloaf.orders.transitions import OrderAction, apply_transition
 from lastloaf.payments.models import RefundActor
+from lastloaf.read_transactions import end_read_transaction
 
 
 def sync_payment_intent(payment_intent_id: str) -> None:
@@ -34,8 +35,7 @@ def sync_payment(order: Order) -> PaymentIntent | None:
 
     Return None, with no processor call, if the order has no intent or its charge is recorded.
     """
-    # Ending the transaction frees the connection for the duration of the processor call.
-    db.session.commit()
+    end_read_transaction()
     if order.payment_intent_id is None or order.charged_at:
         return None
     intent = get_gateways().payment.get_payment_intent(order.payment_intent_id)

@@ -3,6 +3,7 @@ from uuid import UUID
 import click
 
 from lastloaf.api.openapi import Blueprint
+from lastloaf.database import db
 from lastloaf.gateways.payment import PaymentGatewayError
 from lastloaf.payments.payouts import sync_payouts
 from lastloaf.stores.commands import get_store_argument
@@ -17,6 +18,7 @@ def unsuspend_store(store_id: UUID) -> None:
     """Lift a suspension. The store is active again if its payouts are ready, else a draft."""
     store = get_store_argument(store_id)
     lift_suspension(store)
+    db.session.commit()
     try:
         sync_payouts(store)
     except PaymentGatewayError as error:

@@ -7,6 +7,7 @@ from lastloaf.database import db
 from lastloaf.errors import ConflictError
 from lastloaf.gateways import get_gateways
 from lastloaf.notifications.events import emit_store_update
+from lastloaf.read_transactions import end_read_transaction
 from lastloaf.stores.lifecycle import activate_store, deactivate_store
 from lastloaf.stores.models import Store, StoreStatus
 from lastloaf.stores.queries import lock_store_for_editing
@@ -16,8 +17,7 @@ REFRESH_PATH = "/payouts/refresh"
 
 
 def create_onboarding_link(store: Store, contact_email: str) -> str:
-    # Return the connection to the pool before the remote calls.
-    db.session.commit()
+    end_read_transaction()
     payout_account_id = store.payout_account_id or create_payout_account(store, contact_email)
     public_url = get_config().public_url
     return get_gateways().payment.create_onboarding_link(
@@ -44,7 +44,7 @@ def create_payout_account(store: Store, contact_email: str) -> str:
 
 def sync_payouts(store: Store) -> None:
     """Make the store active while its payout account is ready, and a draft while it is not."""
-    db.session.commit()
+    end_read_transaction()
     if store.status is StoreStatus.SUSPENDED or store.payout_account_id is None:
         return
     is_ready = get_gateways().payment.is_payout_account_ready(store.payout_account_id)

@@ -1,6 +1,7 @@
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from lastloaf.database import db
 from lastloaf.extensions import socketio
 from lastloaf.notifications.events import SocketEvent
 from lastloaf.notifications.socket_push import SocketPushGateway
@@ -24,6 +25,7 @@ def send_message(client, marketplace):
 
 def activate_store(client, marketplace):
     marketplace.store.status = StoreStatus.DRAFT
+    db.session.commit()
     sync_payouts(marketplace.store)
 
 

@@ -18,6 +18,8 @@ logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
+EMAIL_TASK_PATTERNS = ("lastloaf.accounts.tasks.*", "lastloaf.notifications.tasks.*")
+
 
 def init_celery(app: Flask, config: Config) -> "Celery[Any]":
     class AppContextTask(Task):  # type: ignore[type-arg]
@@ -43,7 +45,7 @@ def init_celery(app: Flask, config: Config) -> "Celery[Any]":
         # hold up refunds and deadlines. Prefetched messages would still wait behind it.
         task_default_queue="default",
         task_queues=[Queue(name, routing_key=name) for name in ("default", "notifications")],
-        task_routes={"lastloaf.notifications.tasks.*": {"queue": "notifications"}},
+        task_routes={pattern: {"queue": "notifications"} for pattern in EMAIL_TASK_PATTERNS},
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
     )

@@ -1,5 +1,6 @@
 import pytest
 
+from lastloaf.accounts.tasks import send_email_link
 from lastloaf.notifications.tasks import deliver_notifications, resend_notifications
 from lastloaf.orders.tasks import cancel_timed_out_orders
 from lastloaf.payments.tasks import send_refund
@@ -10,12 +11,13 @@ from lastloaf.payments.tasks import send_refund
     [
         (deliver_notifications, "notifications"),
         (resend_notifications, "notifications"),
+        (send_email_link, "notifications"),
         (send_refund, "default"),
         (cancel_timed_out_orders, "default"),
     ],
-    ids=["delivery", "resend", "refund", "deadline"],
+    ids=["delivery", "resend", "sign-in link", "refund", "deadline"],
 )
-def test_notifications_do_not_share_a_queue_with_refunds_and_deadlines(app, task, expected_queue):
+def test_emails_do_not_share_a_queue_with_refunds_and_deadlines(app, task, expected_queue):
     route = app.extensions["celery"].amqp.router.route({}, task.name)
 
     assert route["queue"].name == expected_queue

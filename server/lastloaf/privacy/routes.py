@@ -1,15 +1,17 @@
+from flask import Response
+
 from lastloaf.accounts.authentication import get_current_user, login_required
+from lastloaf.accounts.download_links import build_download_url, parse_download_token
 from lastloaf.accounts.rate_limits import limit_per_account
 from lastloaf.accounts.schemas import LinkTokenQuerySchema
-from lastloaf.accounts.signed_links import load_link_token, sign_link_token
 from lastloaf.api.openapi import Blueprint
 from lastloaf.api.schemas import UrlSchema
-from lastloaf.emails.pages import build_page_url
+from lastloaf.emails.pages import HTML_RESPONSE, render_invalid_link_page
 from lastloaf.extensions import limiter
 from lastloaf.privacy import deletion, export
 from lastloaf.privacy.schemas import DataExportSchema
 
-EXPORT_LINK_PURPOSE = "data-export"
+DOWNLOAD_NAME = "data-export"
 DOWNLOAD_HEADERS = {"Content-Disposition": 'attachment; filename="lastloaf-data.json"'}
 
 blueprint = Blueprint("privacy", __name__)
@@ -37,16 +39,18 @@ def export_user_data() -> dict[str, object]:
 @blueprint.response(200, UrlSchema)
 def create_export_link() -> dict[str, str]:
     """Return a link from which a browser can download the user's data for 10 minutes."""
-    token = sign_link_token(EXPORT_LINK_PURPOSE, get_current_user())
-    return {"url": build_page_url(f"data-export?token={token}")}
+    return {"url": build_download_url(DOWNLOAD_NAME, get_current_user(), {})}
 
 
-@blueprint.get("/links/data-export")
+@blueprint.get(f"/links/{DOWNLOAD_NAME}")
 @limiter.limit("30/minute")
 @blueprint.doc(security=[])
 @blueprint.arguments(LinkTokenQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, DataExportSchema)
-def download_user_data(token: str) -> tuple[dict[str, object], dict[str, str]]:
+@blueprint.alt_response(404, **HTML_RESPONSE)
+def download_user_data(token: str) -> tuple[dict[str, object], dict[str, str]] | Response:
     """Download the data of the user for whom the token was signed."""
-    user, _ = load_link_token(EXPORT_LINK_PURPOSE, token)
-    return export.collect_user_data(user), DOWNLOAD_HEADERS
+    download = parse_download_token(DOWNLOAD_NAME, token)
+    if download is None:
+        return render_invalid_link_page()
+    return export.collect_user_data(download.user), DOWNLOAD_HEADERS

@@ -5,17 +5,18 @@ from uuid import UUID
 from flask import Response, send_file
 
 from lastloaf.accounts.authentication import get_current_user, login_required
+from lastloaf.accounts.download_links import build_download_url, parse_download_token
 from lastloaf.accounts.models import User
-from lastloaf.accounts.signed_links import load_link_token, sign_link_token
+from lastloaf.accounts.schemas import LinkTokenQuerySchema
 from lastloaf.api.openapi import Blueprint
 from lastloaf.api.schemas import UrlSchema
-from lastloaf.config import get_config
+from lastloaf.emails.pages import HTML_RESPONSE, render_invalid_link_page
+from lastloaf.extensions import limiter
 from lastloaf.reports.impact import Impact, calculate_impact
 from lastloaf.reports.sales import SalesPeriod, SalesReport, build_sales_report
 from lastloaf.reports.sales_csv import build_sales_csv
 from lastloaf.reports.schemas import (
     ImpactSchema,
-    SalesLinkQuerySchema,
     SalesPeriodSchema,
     SalesReportSchema,
 )
@@ -23,8 +24,7 @@ from lastloaf.stores.queries import get_owned_store
 
 blueprint = Blueprint("reports", __name__)
 
-SALES_LINK_PURPOSE = "sales-export"
-SALES_LINK_PATH = "/links/sales.csv"
+DOWNLOAD_NAME = "sales.csv"
 
 
 @blueprint.get("/me/impact")
@@ -62,20 +62,23 @@ def create_sales_export_link(dates: dict[str, date], store_id: UUID) -> dict[str
     """Create a short-lived link from which a browser downloads the CSV export."""
     operator = get_current_user()
     store = get_owned_store(store_id, operator)
-    data = {"store_id": str(store.id), "dates": SalesPeriodSchema().dump(dates)}
-    token = sign_link_token(SALES_LINK_PURPOSE, operator, data)
-    return {"url": f"{get_config().public_url}{SALES_LINK_PATH}?token={token}"}
+    parameters = {"store_id": str(store.id), "dates": SalesPeriodSchema().dump(dates)}
+    return {"url": build_download_url(DOWNLOAD_NAME, operator, parameters)}
 
 
-@blueprint.get(SALES_LINK_PATH)
+@blueprint.get(f"/links/{DOWNLOAD_NAME}")
+@limiter.limit("30/minute")
 @blueprint.doc(security=[])
-@blueprint.arguments(SalesLinkQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(LinkTokenQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, {"type": "string"}, content_type="text/csv")
+@blueprint.alt_response(404, **HTML_RESPONSE)
 def download_sales_export(token: str) -> Response:
     """Download the CSV export that a signed link names."""
-    operator, data = load_link_token(SALES_LINK_PURPOSE, token)
-    dates = SalesPeriodSchema().load(data["dates"])
-    return send_sales_csv(operator, UUID(data["store_id"]), **dates)
+    download = parse_download_token(DOWNLOAD_NAME, token)
+    if download is None:
+        return render_invalid_link_page()
+    dates = SalesPeriodSchema().load(download.parameters["dates"])
+    return send_sales_csv(download.user, UUID(download.parameters["store_id"]), **dates)
 
 
 def send_sales_csv(operator: User, store_id: UUID, start_date: date, end_date: date) -> Response:

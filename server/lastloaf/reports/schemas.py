@@ -3,7 +3,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validates_schema
 
-from lastloaf.api.fields import MAX_YEAR, MIN_YEAR, CodedMessage, Length
+from lastloaf.api.fields import MAX_YEAR, MIN_YEAR, CodedMessage
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 
 MAX_PERIOD_DAYS = 366
@@ -22,10 +22,6 @@ class SalesPeriodSchema(BaseSchema):
         if not 0 <= (end_date - start_date).days < MAX_PERIOD_DAYS:
             message = f"{start_date} to {end_date} is not a period of 1 to {MAX_PERIOD_DAYS} days"
             raise ValidationError(CodedMessage("outOfRange", message), "end_date")
-
-
-class SalesLinkQuerySchema(BaseSchema):
-    token = fields.String(required=True, validate=Length(1, 1000))
 
 
 class SalesFiguresSchema(ResponseSchema):

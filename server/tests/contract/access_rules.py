@@ -36,14 +36,11 @@ RULES_WITH_OPERATION_IDS = [
     # These take a password, a code or a signature, for which no session can substitute.
     (
         Rule((), HTTPStatus.UNAUTHORIZED),
-        """
-        logIn redeemEmailLink downloadSalesExport downloadUserData receivePaymentEvent
-        receivePayoutAccountEvent
-        """,
+        "logIn redeemEmailLink receivePaymentEvent receivePayoutAccountEvent",
     ),
     (
         Rule((), signed_out_status=HTTPStatus.NOT_FOUND),
-        "showUnsubscribePage unsubscribeFromAlerts",
+        "showUnsubscribePage unsubscribeFromAlerts downloadSalesExport downloadUserData",
     ),
     # These read public data, or act only on the caller's own.
     (

@@ -35,10 +35,9 @@ def deliver_email_link(link_id: UUID) -> None:
         link.schedule_retry()
     except EmailRejectedError as error:
         logger.warning("cannot send email link %s: %s", link_id, error)
-        link.update_pending_row(next_attempt_at=None)
+        link.finish_delivery()
     else:
-        expires_at = get_current_time() + EMAIL_LINK_LIFETIME
-        link.update_pending_row(next_attempt_at=None, expires_at=expires_at)
+        link.finish_delivery(expires_at=get_current_time() + EMAIL_LINK_LIFETIME)
 
 
 def delete_expired_links() -> None:

@@ -11,7 +11,6 @@ from lastloaf.accounts.password_accounts import insert_user
 from lastloaf.accounts.passwords import verify_password
 from lastloaf.accounts.tasks import send_email_link
 from lastloaf.accounts.tokens import UserSession, create_token
-from lastloaf.background import enqueue_after_commit
 from lastloaf.database import db, get_current_time
 from lastloaf.emails.translations import Language
 from lastloaf.errors import UnauthorizedError
@@ -27,9 +26,7 @@ def request_email_link(email: str, language: Language) -> str:
         verifier_digest=digest_verifier(verifier),
         expires_at=get_current_time() + EMAIL_LINK_LIFETIME,
     )
-    db.session.add(link)
-    db.session.flush()
-    enqueue_after_commit(send_email_link, str(link.id))
+    link.add_and_enqueue(send_email_link)
     db.session.commit()
     return verifier
 

@@ -1,14 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Index, Text, text
+from sqlalchemy import Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from lastloaf.database import Entity
 from lastloaf.emails.translations import Language
 from lastloaf.geo.points import Point
-from lastloaf.retries import Deliverable
+from lastloaf.retries import Deliverable, build_due_index
 
 MAX_DISPLAY_NAME_LENGTH = 60
 
@@ -73,9 +73,7 @@ class EmailLink(Deliverable):
     """A requested sign-in link. The worker generates its code, which only the email holds."""
 
     __tablename__ = "email_links"
-    __table_args__ = (
-        Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
-    )
+    __table_args__ = (build_due_index(),)
 
     email: Mapped[str] = mapped_column(index=True)
     language: Mapped[Language]

@@ -13,7 +13,5 @@ def send_email_link(link_id: str) -> None:
 
 @shared_task
 def resend_email_links() -> None:
-    """Delete the expired links, and queue those whose message was lost or that failed."""
     delete_expired_links()
-    for link_id in EmailLink.list_due_ids():
-        send_email_link.delay(str(link_id))
+    EmailLink.enqueue_due_rows(send_email_link)

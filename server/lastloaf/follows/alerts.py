@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, func, or_, select, update
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db, get_current_time
@@ -37,8 +37,7 @@ def deliver_offer_alert(alert_id: UUID) -> None:
         add_notifications(recipient_ids, NotificationKind.LISTING_ALERT, listing.id, data)
         db.session.commit()
         last_user_id = user_ids[-1]
-    db.session.execute(delete(OfferAlert).where(OfferAlert.id == alert_id))
-    db.session.commit()
+    alert.delete_row()
 
 
 def build_alert_due_condition() -> ColumnElement[bool]:

@@ -3,7 +3,6 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import exists, select
 
-from lastloaf.background import enqueue_after_commit
 from lastloaf.database import db
 from lastloaf.follows.alerts import deliver_offer_alert
 from lastloaf.follows.models import Follow, OfferAlert
@@ -18,8 +17,7 @@ def send_offer_alert(alert_id: str) -> None:
 
 @shared_task
 def resend_offer_alerts() -> None:
-    for alert_id in OfferAlert.list_due_ids():
-        send_offer_alert.delay(str(alert_id))
+    OfferAlert.enqueue_due_rows(send_offer_alert)
 
 
 @offer_announced.connect
@@ -27,6 +25,4 @@ def add_offer_alert(listing: Listing, reason: AnnouncementReason) -> None:
     """Add one row to the operator's transaction, however many followers the store has."""
     if db.session.scalar(select(exists().where(Follow.store_id == listing.store_id))):
         alert = OfferAlert(listing_id=listing.id, reason=reason)
-        db.session.add(alert)
-        db.session.flush()
-        enqueue_after_commit(send_offer_alert, str(alert.id))
+        alert.add_and_enqueue(send_offer_alert)

@@ -35,7 +35,7 @@ def deliver_notification(notification_id: UUID) -> None:
     elif is_email_allowed(notification, user):
         send_email(notification, user)
     else:
-        notification.update_pending_row(status=NotificationStatus.SKIPPED, next_attempt_at=None)
+        notification.finish_delivery(status=NotificationStatus.SKIPPED)
 
 
 def acknowledge_notification(notification_id: UUID, user: User) -> None:
@@ -78,8 +78,6 @@ def send_email(notification: Notification, user: User) -> None:
         notification.schedule_retry()
     except EmailRejectedError as error:
         logger.warning("cannot email notification %s: %s", notification.id, error)
-        notification.update_pending_row(status=NotificationStatus.FAILED, next_attempt_at=None)
+        notification.finish_delivery(status=NotificationStatus.FAILED)
     else:
-        notification.update_pending_row(
-            status=NotificationStatus.EMAILED, sent_at=get_current_time(), next_attempt_at=None
-        )
+        notification.finish_delivery(status=NotificationStatus.EMAILED, sent_at=get_current_time())

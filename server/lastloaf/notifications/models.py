@@ -3,12 +3,12 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lastloaf.database import Base, get_current_time
-from lastloaf.retries import Deliverable
+from lastloaf.retries import Deliverable, build_due_index
 
 
 class NotificationKind(StrEnum):
@@ -42,7 +42,7 @@ class Notification(Deliverable):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at"),
-        Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
+        build_due_index(),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

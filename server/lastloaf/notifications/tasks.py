@@ -14,6 +14,4 @@ def deliver_notifications(*notification_ids: str) -> None:
 
 @shared_task
 def resend_notifications() -> None:
-    """Queue the rows whose message was lost, whose push went unacknowledged or that failed."""
-    for notification_id in Notification.list_due_ids():
-        deliver_notifications.delay(str(notification_id))
+    Notification.enqueue_due_rows(deliver_notifications)

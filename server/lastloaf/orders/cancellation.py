@@ -8,8 +8,8 @@ from lastloaf.orders.messages import notify_operator
 from lastloaf.orders.models import CancelReason, Order, OrderStatus
 from lastloaf.orders.refunds import refund_order
 from lastloaf.orders.transitions import OrderAction, apply_transition
-from lastloaf.payments.cancellations import add_intent_cancellation
 from lastloaf.payments.models import RefundActor
+from lastloaf.payments.outbox import add_intent_cancellation
 
 
 def cancel_order(order: Order) -> Order:

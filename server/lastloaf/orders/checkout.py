@@ -29,7 +29,7 @@ from lastloaf.orders.locks import lock_order
 from lastloaf.orders.models import CancelReason, Order, OrderStatus
 from lastloaf.orders.payment_sync import sync_payment
 from lastloaf.orders.pricing import Cart, check_cart_is_current, load_listings, price_cart
-from lastloaf.payments.cancellations import add_intent_cancellation
+from lastloaf.payments.outbox import add_intent_cancellation
 from lastloaf.stores.models import Store
 
 

@@ -12,7 +12,7 @@ from lastloaf.orders.messages import announce_order, notify_buyer, notify_operat
 from lastloaf.orders.models import Order, OrderItem
 from lastloaf.orders.transitions import OrderAction, apply_transition, check_transition
 from lastloaf.payments.models import RefundActor
-from lastloaf.payments.refunds import add_refund
+from lastloaf.payments.outbox import add_refund
 
 MISSING_ITEM_ACTIONS = {
     RefundActor.OPERATOR: OrderAction.REFUND_BY_OPERATOR,

@@ -1,9 +1,6 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy import delete
-
-from lastloaf.database import db
 from lastloaf.gateways import get_gateways
 from lastloaf.gateways.payment import PaymentGatewayError, PaymentStatus
 from lastloaf.payments.models import IntentCancellation
@@ -24,5 +21,4 @@ def deliver_intent_cancellation(cancellation_id: UUID) -> None:
         logger.warning("will retry intent cancellation %s: %s", cancellation_id, error)
         cancellation.schedule_retry()
         return
-    db.session.execute(delete(IntentCancellation).where(IntentCancellation.id == cancellation_id))
-    db.session.commit()
+    cancellation.delete_row()

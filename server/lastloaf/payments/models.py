@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lastloaf.gateways.payment import RefundStatus
-from lastloaf.retries import Deliverable
+from lastloaf.retries import Deliverable, build_due_index
 
 
 class RefundActor(StrEnum):
@@ -22,7 +22,7 @@ class Refund(Deliverable):
     __tablename__ = "refunds"
     __table_args__ = (
         CheckConstraint("amount_cents > 0", name="amount_cents"),
-        Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
+        build_due_index(),
         Index(
             "ix_refunds_unescalated",
             "created_at",

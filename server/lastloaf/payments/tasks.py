@@ -14,9 +14,7 @@ def send_refund(refund_id: str) -> None:
 
 @shared_task
 def resend_refunds() -> None:
-    """Queue the refunds whose message was lost, whose request failed or whose status is due."""
-    for refund_id in Refund.list_due_ids():
-        send_refund.delay(str(refund_id))
+    Refund.enqueue_due_rows(send_refund)
 
 
 @shared_task
@@ -26,5 +24,4 @@ def send_intent_cancellation(cancellation_id: str) -> None:
 
 @shared_task
 def resend_intent_cancellations() -> None:
-    for cancellation_id in IntentCancellation.list_due_ids():
-        send_intent_cancellation.delay(str(cancellation_id))
+    IntentCancellation.enqueue_due_rows(send_intent_cancellation)

@@ -2,7 +2,7 @@ from dev.sandbox.cards import SUCCESSFUL_CARD
 from lastloaf.database import db
 from lastloaf.orders.models import Order
 from lastloaf.payments.models import Refund, RefundActor
-from lastloaf.payments.refunds import add_refund
+from lastloaf.payments.outbox import add_refund
 from tests.orders.factories import charge_card, create_pending_order
 
 

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from lastloaf.database import db, get_current_time
 from lastloaf.gateways.payment import PaymentStatus
-from lastloaf.payments.cancellations import add_intent_cancellation
 from lastloaf.payments.models import IntentCancellation
+from lastloaf.payments.outbox import add_intent_cancellation
 from lastloaf.payments.signals import payment_intent_succeeded
 from lastloaf.payments.tasks import resend_intent_cancellations
 from tests.sandbox.factories import create_intent

@@ -27,7 +27,6 @@ from lastloaf.notifications import routes as notification_routes
 from lastloaf.notifications.sockets import init_sockets
 from lastloaf.orders import buyer_routes, refund_routes
 from lastloaf.orders import store_routes as store_order_routes
-from lastloaf.orders.receivers import connect_order_receivers
 from lastloaf.payments import commands as payment_commands
 from lastloaf.payments import routes as payment_routes
 from lastloaf.privacy import routes as privacy_routes
@@ -35,6 +34,7 @@ from lastloaf.ratings import routes as rating_routes
 from lastloaf.reports import commands as report_commands
 from lastloaf.reports import routes as report_routes
 from lastloaf.schedules import routes as schedule_routes
+from lastloaf.signal_receivers import connect_signal_receivers
 from lastloaf.stores import commands as store_commands
 from lastloaf.stores import routes as store_routes
 from lastloaf.support import routes as support_routes
@@ -83,7 +83,7 @@ def create_app(config: Config, gateways: Gateways) -> Flask:
     init_socketio(app, config)
     init_sockets(app)
     init_celery(app, config).conf.beat_schedule = build_beat_schedule()
-    connect_order_receivers()
+    connect_signal_receivers()
 
     api = Api(app)
     for blueprint in BLUEPRINTS:

@@ -15,7 +15,6 @@ from lastloaf.listings.signals import AnnouncementReason, allergens_added, listi
 from lastloaf.listings.stock import sync_stock_status
 from lastloaf.stores.models import Store
 from lastloaf.stores.queries import lock_store_for_editing
-from lastloaf.stores.signals import store_updated
 
 # Requested status -> the statuses that it can be requested from.
 STATUS_SOURCES = {
@@ -80,7 +79,6 @@ def delete_listing(listing: Listing) -> None:
     db.session.commit()
 
 
-@store_updated.connect
 def copy_store_fields(store: Store) -> None:
     for listing in lock_listings(and_(IS_UNEXPIRED, Listing.store_id == store.id)):
         listing.copy_search_fields()

@@ -15,12 +15,12 @@ class AnnouncementReason(StrEnum):
     PRICE_DROP = "priceDrop"
 
 
-_signals = Namespace()
+namespace = Namespace()
 
 # Keyword argument `reason`: an AnnouncementReason. Sent only for a listing that is on sale.
-offer_announced = _signals.signal("offer-announced")
+offer_announced = namespace.signal("offer-announced")
 
 # Keyword argument `allergens`: those newly declared, or raised from "may contain" to "contains".
-allergens_added = _signals.signal("allergens-added")
+allergens_added = namespace.signal("allergens-added")
 
-listing_deleted = _signals.signal("listing-deleted")
+listing_deleted = namespace.signal("listing-deleted")

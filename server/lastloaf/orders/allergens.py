@@ -14,7 +14,7 @@ from lastloaf.orders.messages import announce_order, notify_buyer
 from lastloaf.orders.models import OPEN_STATUSES, Order, OrderItem
 
 
-def update_open_orders(listing: Listing) -> None:
+def update_open_orders(listing: Listing, **kwargs: object) -> None:
     """Add the allergens of the locked `listing` to every open order that contains it."""
     items = db.session.scalars(
         select(OrderItem)

@@ -10,6 +10,7 @@ from lastloaf.notifications.models import NotificationKind
 from lastloaf.orders.locks import lock_order
 from lastloaf.orders.messages import announce_order, notify_buyer, notify_operator
 from lastloaf.orders.models import Order, OrderItem
+from lastloaf.orders.queries import get_order
 from lastloaf.orders.transitions import OrderAction, apply_transition, check_transition
 from lastloaf.payments.models import RefundActor
 from lastloaf.payments.outbox import add_refund
@@ -98,6 +99,11 @@ def refund_missing_items(
         refund_and_notify(order, actor)
     db.session.commit()
     return order
+
+
+def announce_refund_status(order_id: UUID) -> None:
+    announce_order(get_order(order_id))
+    db.session.commit()
 
 
 def get_refundable_item(order: Order, missing_item: MissingItem) -> OrderItem:

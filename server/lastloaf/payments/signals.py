@@ -2,10 +2,10 @@
 
 from blinker import Namespace
 
-_signals = Namespace()
+namespace = Namespace()
 
 # The sender is the id of an intent that succeeded before it could be canceled.
-payment_intent_succeeded = _signals.signal("payment-intent-succeeded")
+payment_intent_succeeded = namespace.signal("payment-intent-succeeded")
 
 # The sender is the id of the refund's order.
-refund_status_changed = _signals.signal("refund-status-changed")
+refund_status_changed = namespace.signal("refund-status-changed")

@@ -11,7 +11,6 @@ from lastloaf.errors import InvalidFieldError, NotFoundError
 from lastloaf.listings.models import Listing
 from lastloaf.listings.queries import lock_listings
 from lastloaf.listings.rules import require_active_store
-from lastloaf.listings.signals import listing_deleted
 from lastloaf.schedules.models import Schedule
 from lastloaf.schedules.occurrences import get_store_date, reset_next_occurrence
 from lastloaf.stores.models import Store
@@ -56,8 +55,7 @@ def delete_schedule(schedule: Schedule) -> None:
     db.session.commit()
 
 
-@listing_deleted.connect
-def _delete_listing_schedules(listing: Listing) -> None:
+def delete_listing_schedules(listing: Listing) -> None:
     db.session.execute(delete(Schedule).where(Schedule.listing_id == listing.id))
 
 

@@ -12,8 +12,8 @@ from lastloaf.accounts.passwords import verify_password
 from lastloaf.accounts.tasks import send_email_link
 from lastloaf.accounts.tokens import UserSession, create_token
 from lastloaf.database import db, get_current_time
-from lastloaf.emails.translations import Language
 from lastloaf.errors import UnauthorizedError
+from lastloaf.languages import Language
 from lastloaf.read_transactions import end_read_transaction
 
 

@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from lastloaf.database import Entity
-from lastloaf.emails.translations import Language
 from lastloaf.geo.points import Point
+from lastloaf.languages import Language
 from lastloaf.retries import Deliverable, build_due_index
 
 MAX_DISPLAY_NAME_LENGTH = 60

@@ -10,8 +10,8 @@ from lastloaf.accounts.passwords import hash_password, verify_password
 from lastloaf.accounts.tokens import TokenClaims, UserSession, create_token
 from lastloaf.accounts.users import find_user_by_email
 from lastloaf.database import db, get_current_time
-from lastloaf.emails.translations import Language
 from lastloaf.errors import ConflictError, InvalidFieldError, UnauthorizedError
+from lastloaf.languages import Language
 from lastloaf.read_transactions import end_read_transaction
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=15)

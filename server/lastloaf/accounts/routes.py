@@ -17,8 +17,8 @@ from lastloaf.emails.pages import (
     render_invalid_link_page,
     render_link_page,
 )
-from lastloaf.emails.translations import Language
 from lastloaf.extensions import limiter
+from lastloaf.languages import Language
 
 blueprint = Blueprint("accounts", __name__)
 

@@ -8,8 +8,8 @@ from lastloaf.accounts.models import MAX_DISPLAY_NAME_LENGTH, Role, normalize_em
 from lastloaf.api.fields import Length, Text, UtcDateTime
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.config_schema import SOCIAL_NETWORKS
-from lastloaf.emails.translations import Language
 from lastloaf.geo.schemas import PointSchema
+from lastloaf.languages import Language
 
 MAX_EMAIL_LENGTH = 254
 MAX_PASSWORD_LENGTH = 128

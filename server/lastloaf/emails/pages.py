@@ -6,7 +6,8 @@ from flask import Response, request
 
 from lastloaf.config import get_config
 from lastloaf.emails.rendering import Action, Content, render_page
-from lastloaf.emails.translations import Language, translate
+from lastloaf.emails.translations import translate
+from lastloaf.languages import Language
 
 HTML_RESPONSE = {"schema": {"type": "string"}, "content_type": "text/html"}
 

@@ -1,15 +1,9 @@
 """Translated text for emails, push messages, link pages and exports."""
 
 import tomllib
-from enum import StrEnum
 from functools import cache
 from importlib.resources import files
 from typing import Any
-
-
-class Language(StrEnum):
-    EN = "en"
-    ES = "es"
 
 
 @cache

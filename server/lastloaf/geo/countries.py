@@ -12,6 +12,7 @@ from sqlalchemy import select
 from lastloaf.database import db, get_current_time
 from lastloaf.geo.models import Country
 from lastloaf.geo.text import build_search_key, fold_text
+from lastloaf.languages import Language
 
 COMMON_ABBREVIATIONS = {"US": ["USA"], "GB": ["UK"]}
 
@@ -24,7 +25,7 @@ class CountryDescription:
     time_zones: list[str]
 
 
-def get_country_name(country_code: str, language: str = "en") -> str:
+def get_country_name(country_code: str, language: str = Language.EN) -> str:
     return str(Locale.parse(language).territories.get(country_code, country_code))
 
 
@@ -52,7 +53,7 @@ def list_countries(language: str) -> list[CountryDescription]:
 @cache
 def get_country_search_keys(country_code: str) -> frozenset[str]:
     """Return the ways in which a query may name the country."""
-    languages = ["en", "es", *get_official_languages(country_code, de_facto=True)]
+    languages = [*Language, *get_official_languages(country_code, de_facto=True)]
     names = [get_country_name(country_code, code) for code in filter(has_locale_data, languages)]
     abbreviations = [country_code, *COMMON_ABBREVIATIONS.get(country_code, [])]
     return frozenset(map(build_search_key, [*names, *abbreviations]))

@@ -2,9 +2,10 @@
 
 from lastloaf.geo.countries import get_country_name
 from lastloaf.geo.models import Postcode, Town
+from lastloaf.languages import Language
 
 
-def describe_location(location: Town | Postcode, language: str = "en") -> dict[str, object]:
+def describe_location(location: Town | Postcode, language: str = Language.EN) -> dict[str, object]:
     """The gazetteer has one name for each town and region, so only the country is translated."""
     name = f"{location.code} {location.name}" if isinstance(location, Postcode) else location.name
     region = "" if location.region == location.name else location.region

@@ -1,10 +1,11 @@
 from typing import Any
 
-from marshmallow import fields, post_load, validate
+from marshmallow import fields, post_load
 
 from lastloaf.api.fields import Coordinate, Length, Range, Text
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.geo.points import Point
+from lastloaf.languages import Language
 
 
 class PointSchema(BaseSchema):
@@ -17,7 +18,7 @@ class PointSchema(BaseSchema):
 
 
 class LanguageQuerySchema(BaseSchema):
-    language = fields.String(load_default="en", validate=validate.OneOf(["en", "es"]))
+    language = fields.Enum(Language, by_value=fields.String, load_default=Language.EN)
 
 
 class GeocodeQuerySchema(LanguageQuerySchema):

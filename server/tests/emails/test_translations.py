@@ -3,7 +3,8 @@ from string import Formatter
 import pytest
 
 from lastloaf.accounts.allergens import Allergen
-from lastloaf.emails.translations import Language, load_catalog
+from lastloaf.emails.translations import load_catalog
+from lastloaf.languages import Language
 
 TRANSLATED_LANGUAGES = [language for language in Language if language is not Language.EN]
 

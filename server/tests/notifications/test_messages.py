@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from lastloaf.emails.translations import Language
+from lastloaf.languages import Language
 from lastloaf.notifications.models import NotificationKind
 from tests.accounts.factories import create_user
 from tests.emails.helpers import get_last_email, get_text_body

@@ -6,9 +6,9 @@ from decimal import Decimal
 import pytest
 
 from dev.sandbox.cards import DECLINED_CARD
-from lastloaf.accounts.models import Language
 from lastloaf.database import db
 from lastloaf.gateways.payment import RefundStatus
+from lastloaf.languages import Language
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_order_in_status, create_paid_order

@@ -4,10 +4,10 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { findViolations } = require('./bundles/findViolations');
+const { ROOT_DIRECTORY } = require('./stack/paths');
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const HERMESC_PATH = path.join(
-  PROJECT_DIRECTORY,
+  ROOT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
   {
     darwin: 'osx-bin/hermesc',
@@ -17,7 +17,7 @@ const HERMESC_PATH = path.join(
 );
 
 const runCommand = (file, args) =>
-  execFileSync(file, args, { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
+  execFileSync(file, args, { cwd: ROOT_DIRECTORY, stdio: 'inherit' });
 
 const checkBundle = (platform, outputDirectory) => {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
@@ -48,7 +48,7 @@ const checkBundle = (platform, outputDirectory) => {
   const violations = findViolations({
     code: fs.readFileSync(bundlePath, 'utf8'),
     sourcePaths: sources,
-    projectDirectory: PROJECT_DIRECTORY,
+    projectDirectory: ROOT_DIRECTORY,
   });
   if (violations.length > 0) {
     throw new Error(`${platform} bundle contains:\n${violations.join('\n')}`);

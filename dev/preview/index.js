@@ -17,7 +17,7 @@ const isFramed = window.parent !== window;
 
 const createApp = async () => {
   const config = { apiUrl: urls.api };
-  const previewServices = createPreviewServices(config);
+  const previewServices = createPreviewServices();
   const services = isFramed
     ? createDeviceServices(previewServices, window.name)
     : previewServices;

@@ -85,7 +85,6 @@ export const cartSlice = createSlice({
         cart.store = null;
       }
     },
-    cartCleared: () => initialState,
   },
   extraReducers: builder =>
     builder
@@ -132,13 +131,8 @@ export const cartSlice = createSlice({
   },
 });
 
-export const {
-  cartCleared,
-  cartReplaced,
-  lineRemoved,
-  listingAdded,
-  quantityChanged,
-} = cartSlice.actions;
+export const { cartReplaced, lineRemoved, listingAdded, quantityChanged } =
+  cartSlice.actions;
 export const {
   selectCartConflict,
   selectCartItemCount,

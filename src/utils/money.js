@@ -13,7 +13,7 @@ const PLAIN_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
 // Grouping is unambiguous only beside a different decimal separator.
 const GROUPED_AMOUNT = /^(\d{1,3}([.,'’])\d{3}(?:\2\d{3})*)(?!\2)[.,](\d+)$/;
 
-export const getMinorUnitDigits = currency => {
+const getMinorUnitDigits = currency => {
   if (ZERO_DECIMAL_CURRENCIES.includes(currency)) {
     return 0;
   }

@@ -19,7 +19,7 @@ const getValidationError = (pointerSegments, value) => {
   return validate(value) ? null : ajv.errorsText(validate.errors);
 };
 
-export const findOperation = (method, path) => {
+const findOperation = (method, path) => {
   const template =
     path in openApi.paths
       ? path

@@ -7,16 +7,9 @@ const BROWSER_PERMISSION_NAMES = {
   notifications: 'notifications',
 };
 
-const getStorageKey = name => `preview:permission:${name}`;
-
-/** `status` replaces the browser's permission state; null restores it. */
-export const setSimulatedPermission = (name, status) =>
-  status
-    ? localStorage.setItem(getStorageKey(name), status)
-    : localStorage.removeItem(getStorageKey(name));
-
+/** A status stored under this key, as by a browser test, replaces the browser's. */
 const getSimulatedPermission = name =>
-  localStorage.getItem(getStorageKey(name)) ??
+  localStorage.getItem(`preview:permission:${name}`) ??
   (name === 'location' && getSimulatedPosition() ? 'granted' : null);
 
 const getBrowserState = async name => {

@@ -21,10 +21,8 @@ const geoApi = api.injectEndpoints({
 });
 
 export const {
-  useGeocodeQuery,
   useLazyGeocodeQuery,
   useReverseGeocodeQuery,
-  useLazyReverseGeocodeQuery,
   useGetCountriesQuery,
   useGetTileMetadataQuery,
 } = geoApi;

@@ -19,7 +19,6 @@ const PagedList = ({
   empty,
   header,
   footer,
-  fallbackItems,
   onRefresh,
   contentContainerStyle,
   ...listProps
@@ -27,8 +26,8 @@ const PagedList = ({
   const { t } = useTranslation('common');
   const { currentData, isError, isFetching, isFetchNextPageError } = query;
   const items = useMemo(
-    () => (currentData ? getPageItems(currentData) : fallbackItems),
-    [currentData, fallbackItems],
+    () => currentData && getPageItems(currentData),
+    [currentData],
   );
   const scrollProps = useScrollProps({
     onRefresh: () =>

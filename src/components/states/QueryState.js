@@ -6,14 +6,9 @@ import SkeletonList from './SkeletonList';
  * Renders children(data) for an RTK Query result. Data outlives a failed
  * refetch, unless the server reports that the resource no longer exists.
  */
-const QueryState = ({
-  query,
-  skeleton = <SkeletonList />,
-  fallbackData,
-  children,
-}) => {
+const QueryState = ({ query, skeleton = <SkeletonList />, children }) => {
   // `data` would be the previous argument's result while a new one loads.
-  const data = query.currentData ?? fallbackData;
+  const data = query.currentData;
   const hasData = data !== undefined && data !== null;
 
   if (query.isError && (!hasData || query.error.status === 404)) {

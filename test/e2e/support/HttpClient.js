@@ -38,8 +38,4 @@ export class HttpClient {
   patch(account, path, data) {
     return this.send(account, path, { method: 'PATCH', data });
   }
-
-  delete(account, path) {
-    return this.send(account, path, { method: 'DELETE' });
-  }
 }

@@ -2,10 +2,4 @@ export { expect } from '@playwright/test';
 export { blockApi } from './blockApi';
 export { test } from './fixtures';
 export { MAP_CENTER, offsetPoint } from './points';
-export {
-  CARDS,
-  PASSWORD,
-  createEmailAddress,
-  getPhotoPath,
-  getTimeFromNow,
-} from './testData';
+export { CARDS, PASSWORD, createEmailAddress, getPhotoPath } from './testData';

@@ -13,7 +13,7 @@ export const getPhotoPath = name =>
   path.join(ROOT_DIRECTORY, 'dev/demo/photos', `${name}.jpg`);
 
 /** Returns the ISO time `minutes` from now, without seconds. */
-export const getTimeFromNow = minutes =>
+const getTimeFromNow = minutes =>
   new Date((Math.ceil(Date.now() / 60_000) + minutes) * 60_000).toISOString();
 
 export const buildStoreBody = point => ({

@@ -5,7 +5,7 @@ from marshmallow import ValidationError, fields
 
 from lastloaf.accounts.allergens import Allergen
 from lastloaf.accounts.models import MAX_DISPLAY_NAME_LENGTH, Role, normalize_email
-from lastloaf.api.fields import Length, Text, UtcDateTime
+from lastloaf.api.fields import Length, Text, UtcDateTime, build_choice_field
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.config_schema import SOCIAL_NETWORKS
 from lastloaf.geo.schemas import PointSchema
@@ -34,14 +34,12 @@ class UserSchema(ResponseSchema):
     id = fields.UUID()
     email = fields.String()
     display_name = fields.String()
-    roles = fields.List(fields.String(metadata={"enum": [role.value for role in Role]}))
+    roles = fields.List(build_choice_field(Role))
     home_point = fields.Nested(PointSchema, allow_none=True)
     push_enabled = fields.Boolean()
     alert_emails_enabled = fields.Boolean()
     language = fields.Enum(Language, by_value=fields.String)
-    excluded_allergens = fields.List(
-        fields.String(metadata={"enum": [allergen.value for allergen in Allergen]})
-    )
+    excluded_allergens = fields.List(build_choice_field(Allergen))
     has_password = fields.Boolean()
     created_at = UtcDateTime()
 

@@ -2,7 +2,8 @@
 
 import unicodedata
 from collections.abc import Sized
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
+from enum import StrEnum
 from typing import Any, Self, TypeVar
 
 from marshmallow import ValidationError, fields, validate
@@ -47,6 +48,11 @@ class Range(validate.Range):
             raise ValidationError(CodedMessage("outOfRange", str(error))) from error
 
 
+LATITUDE_RANGE = Range(-90, 90)
+LONGITUDE_RANGE = Range(-180, 180)
+DATE_RANGE = Range(date(MIN_YEAR, 1, 1), date(MAX_YEAR, 12, 31))
+
+
 class Text(fields.String):
     """Typed text, trimmed and in Unicode NFC before it is validated."""
 
@@ -74,3 +80,8 @@ class Coordinate(fields.Float):
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> float:
         return round(super()._deserialize(value, attr, data, **kwargs), COORDINATE_DECIMAL_COUNT)
+
+
+def build_choice_field(choices: type[StrEnum]) -> fields.String:
+    """Return a field for an enum whose values are stored as plain text in an array column."""
+    return fields.String(validate=validate.OneOf([choice.value for choice in choices]))

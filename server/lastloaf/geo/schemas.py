@@ -2,15 +2,15 @@ from typing import Any
 
 from marshmallow import fields, post_load
 
-from lastloaf.api.fields import Coordinate, Length, Range, Text
+from lastloaf.api.fields import LATITUDE_RANGE, LONGITUDE_RANGE, Coordinate, Length, Text
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.geo.points import Point
 from lastloaf.languages import Language
 
 
 class PointSchema(BaseSchema):
-    lat = Coordinate(required=True, validate=Range(-90, 90))
-    lng = Coordinate(required=True, validate=Range(-180, 180))
+    lat = Coordinate(required=True, validate=LATITUDE_RANGE)
+    lng = Coordinate(required=True, validate=LONGITUDE_RANGE)
 
     @post_load
     def build_point(self, data: dict[str, float], **kwargs: Any) -> Point:

@@ -26,7 +26,7 @@ from lastloaf.listings.schemas import (
 from lastloaf.listings.summaries import list_offers
 from lastloaf.stores.queries import get_store
 
-blueprint = Blueprint("offers", __name__, description="Offers as buyers see them")
+blueprint = Blueprint("offers", __name__)
 listing_schema = ListingSchema()
 
 

@@ -16,7 +16,7 @@ MAX_PHOTO_BYTES = 20 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 4096
 CACHE_CONTROL = "public, max-age=31536000, immutable"
 
-blueprint = Blueprint("photos", __name__, description="Listing photos")
+blueprint = Blueprint("photos", __name__)
 
 
 @blueprint.before_request

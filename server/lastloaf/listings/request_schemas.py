@@ -1,6 +1,5 @@
 """Request bodies of the operator's listing routes."""
 
-from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -8,15 +7,22 @@ from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, post_load, validates
 
 from lastloaf.accounts.allergens import Allergen
-from lastloaf.api.fields import MAX_YEAR, MIN_YEAR, CodedMessage, Length, Range, Text, UtcDateTime
+from lastloaf.api.fields import (
+    DATE_RANGE,
+    CodedMessage,
+    Length,
+    Range,
+    Text,
+    UtcDateTime,
+    build_choice_field,
+)
 from lastloaf.api.schemas import BaseSchema
+from lastloaf.currencies import MAX_TOTAL_CENTS
 from lastloaf.listings.models import Category, DietTag, ExpiryType, ListingStatus
 from lastloaf.listings.photo_urls import parse_photo_id
-from lastloaf.listings.schemas import build_choice_field
 
 MAX_PHOTO_COUNT = 4
 MAX_QUANTITY = 999
-MAX_PRICE_CENTS = 99_999_999
 MAX_RELIST_COUNT = 50
 SET_FIELD_NAMES = ("allergens", "may_contain_allergens", "diet_tags", "photo_ids")
 
@@ -34,26 +40,24 @@ class PhotoUrlField(fields.String):
 class CreateListingSchema(BaseSchema):
     title = Text(required=True, validate=Length(3, 80))
     description = Text(validate=Length(max=500))
-    category = fields.Enum(Category, by_value=True, required=True)
+    category = fields.Enum(Category, by_value=fields.String, required=True)
     photo_ids = fields.List(
         PhotoUrlField(), data_key="photoUrls", validate=Length(max=MAX_PHOTO_COUNT)
     )
     original_price_cents = fields.Integer(
-        required=True, strict=True, validate=Range(1, MAX_PRICE_CENTS)
+        required=True, strict=True, validate=Range(1, MAX_TOTAL_CENTS)
     )
-    price_cents = fields.Integer(required=True, strict=True, validate=Range(1, MAX_PRICE_CENTS))
+    price_cents = fields.Integer(required=True, strict=True, validate=Range(1, MAX_TOTAL_CENTS))
     quantity_total = fields.Integer(required=True, strict=True, validate=Range(1, MAX_QUANTITY))
     pickup_start = UtcDateTime(required=True)
     pickup_end = UtcDateTime(required=True)
     available_until = UtcDateTime(allow_none=True)
-    status = fields.Enum(ListingStatus, by_value=True, required=True)
+    status = fields.Enum(ListingStatus, by_value=fields.String, required=True)
     allergens = fields.List(build_choice_field(Allergen), allow_none=True)
     may_contain_allergens = fields.List(build_choice_field(Allergen))
     diet_tags = fields.List(build_choice_field(DietTag))
-    expiry_date = fields.Date(
-        allow_none=True, validate=Range(date(MIN_YEAR, 1, 1), date(MAX_YEAR, 12, 31))
-    )
-    expiry_type = fields.Enum(ExpiryType, by_value=True, allow_none=True)
+    expiry_date = fields.Date(allow_none=True, validate=DATE_RANGE)
+    expiry_type = fields.Enum(ExpiryType, by_value=fields.String, allow_none=True)
 
     @post_load
     def remove_duplicates(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:

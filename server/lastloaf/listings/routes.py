@@ -19,7 +19,7 @@ from lastloaf.listings.schemas import (
 from lastloaf.stores.queries import get_owned_store
 from lastloaf.stores.windows import PickupWindow, get_next_default_window
 
-blueprint = Blueprint("listings", __name__, description="An operator's listings")
+blueprint = Blueprint("listings", __name__)
 
 
 @blueprint.get("/stores/<uuid:store_id>/listings")

@@ -1,14 +1,22 @@
 """Response schemas, and the query strings of the routes that return them."""
 
-from enum import StrEnum
 from typing import Any
 
 from marshmallow import ValidationError, fields, validates_schema
-from marshmallow.validate import OneOf
 from webargs.fields import DelimitedList
 
 from lastloaf.accounts.allergens import Allergen
-from lastloaf.api.fields import CodedMessage, Coordinate, Length, Range, Text, UtcDateTime
+from lastloaf.api.fields import (
+    LATITUDE_RANGE,
+    LONGITUDE_RANGE,
+    CodedMessage,
+    Coordinate,
+    Length,
+    Range,
+    Text,
+    UtcDateTime,
+    build_choice_field,
+)
 from lastloaf.api.pagination import PageQuerySchema, build_page_schema
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.geo.schemas import PointSchema
@@ -21,14 +29,9 @@ MAX_RADIUS_KM = 25
 DEFAULT_RADIUS_KM = 5
 
 
-def build_choice_field(choices: type[StrEnum]) -> fields.String:
-    """Return a field for an enum whose values are stored as plain text in an array column."""
-    return fields.String(validate=OneOf([choice.value for choice in choices]))
-
-
 class OptionalOriginQuerySchema(BaseSchema):
-    lat = Coordinate(validate=Range(-90, 90))
-    lng = Coordinate(validate=Range(-180, 180))
+    lat = Coordinate(validate=LATITUDE_RANGE)
+    lng = Coordinate(validate=LONGITUDE_RANGE)
 
     @validates_schema
     def require_both_coordinates(self, data: dict[str, Any], **kwargs: Any) -> None:
@@ -46,19 +49,19 @@ class OffersQuerySchema(OptionalOriginQuerySchema, AllergenFilterQuerySchema):
 
 
 class AreaQuerySchema(BaseSchema):
-    lat = Coordinate(required=True, validate=Range(-90, 90))
-    lng = Coordinate(required=True, validate=Range(-180, 180))
+    lat = Coordinate(required=True, validate=LATITUDE_RANGE)
+    lng = Coordinate(required=True, validate=LONGITUDE_RANGE)
     radius_km = fields.Float(load_default=DEFAULT_RADIUS_KM, validate=Range(0.1, MAX_RADIUS_KM))
 
 
 class NearbyQuerySchema(AreaQuerySchema, AllergenFilterQuerySchema):
-    category = fields.Enum(Category, by_value=True, load_default=None)
+    category = fields.Enum(Category, by_value=fields.String, load_default=None)
     query = Text(load_default="", validate=Length(max=100))
     collect_now = fields.Boolean(load_default=False)
 
 
 class StoreListingsQuerySchema(PageQuerySchema):
-    group = fields.Enum(ListingGroup, by_value=True, load_default=ListingGroup.CURRENT)
+    group = fields.Enum(ListingGroup, by_value=fields.String, load_default=ListingGroup.CURRENT)
 
 
 class StoreSummarySchema(ResponseSchema):
@@ -70,7 +73,7 @@ class StoreSummarySchema(ResponseSchema):
 class ListingSummarySchema(ResponseSchema):
     id = fields.UUID()
     title = fields.String()
-    category = fields.Enum(Category, by_value=True)
+    category = fields.Enum(Category, by_value=fields.String)
     card_photo_url = fields.String(allow_none=True)
     original_price_cents = fields.Integer()
     price_cents = fields.Integer()
@@ -89,12 +92,12 @@ class ListingSchema(ListingSummarySchema):
     photo_urls = fields.List(fields.String())
     quantity_total = fields.Integer()
     available_until = UtcDateTime()
-    status = fields.Enum(ListingStatus, by_value=True)
+    status = fields.Enum(ListingStatus, by_value=fields.String)
     allergens = fields.List(build_choice_field(Allergen), allow_none=True)
     may_contain_allergens = fields.List(build_choice_field(Allergen))
     diet_tags = fields.List(build_choice_field(DietTag))
     expiry_date = fields.Date(allow_none=True)
-    expiry_type = fields.Enum(ExpiryType, by_value=True, allow_none=True)
+    expiry_type = fields.Enum(ExpiryType, by_value=fields.String, allow_none=True)
     updated_at = UtcDateTime()
 
 
@@ -107,7 +110,7 @@ class RelistSuggestionsSchema(ResponseSchema):
 class MapStoreSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
-    type = fields.Enum(StoreType, by_value=True)
+    type = fields.Enum(StoreType, by_value=fields.String)
     point = fields.Nested(PointSchema)
     distance_km = fields.Float()
     listing_count = fields.Integer()

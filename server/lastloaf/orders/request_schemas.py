@@ -9,11 +9,11 @@ from marshmallow import EXCLUDE, ValidationError, fields, post_load
 from lastloaf.api.fields import Length, Range, Text
 from lastloaf.api.pagination import PageQuerySchema
 from lastloaf.api.schemas import BaseSchema
+from lastloaf.listings.request_schemas import MAX_QUANTITY
 from lastloaf.orders.queries import BuyerOrderGroup, StoreOrderGroup
 from lastloaf.orders.refunds import MissingItem
 
 MAX_CART_LINES = 50
-MAX_LINE_QUANTITY = 999
 MAX_BATCH_SIZE = 100
 
 
@@ -26,7 +26,7 @@ class IdempotencyHeaderSchema(BaseSchema):
 
 class CartLineSchema(BaseSchema):
     listing_id = fields.UUID(required=True)
-    quantity = fields.Integer(required=True, strict=True, validate=Range(1, MAX_LINE_QUANTITY))
+    quantity = fields.Integer(required=True, strict=True, validate=Range(1, MAX_QUANTITY))
 
 
 class CreateOrderSchema(BaseSchema):
@@ -36,7 +36,7 @@ class CreateOrderSchema(BaseSchema):
     expected_total_cents = fields.Integer(required=True, strict=True, validate=Range(min=0))
 
     @post_load
-    def merge_repeated_lines(self, data: dict[str, Any], **_: Any) -> dict[str, Any]:
+    def merge_repeated_lines(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
         cart: Counter[UUID] = Counter()
         for line in data.pop("items"):
             cart[line["listing_id"]] += line["quantity"]
@@ -44,11 +44,11 @@ class CreateOrderSchema(BaseSchema):
 
 
 class BuyerOrdersQuerySchema(PageQuerySchema):
-    group = fields.Enum(BuyerOrderGroup, by_value=True, load_default=None)
+    group = fields.Enum(BuyerOrderGroup, by_value=fields.String, load_default=None)
 
 
 class StoreOrdersQuerySchema(PageQuerySchema):
-    group = fields.Enum(StoreOrderGroup, by_value=True, load_default=None)
+    group = fields.Enum(StoreOrderGroup, by_value=fields.String, load_default=None)
 
 
 class OrderReasonSchema(BaseSchema):
@@ -71,7 +71,7 @@ class MissingItemSchema(BaseSchema):
     refunded_quantity = fields.Integer(required=True, strict=True, validate=Range(min=0))
 
     @post_load
-    def build_missing_item(self, data: dict[str, Any], **_: Any) -> MissingItem:
+    def build_missing_item(self, data: dict[str, Any], **kwargs: Any) -> MissingItem:
         return MissingItem(**data)
 
 

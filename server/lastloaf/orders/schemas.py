@@ -3,11 +3,10 @@
 from marshmallow import fields
 
 from lastloaf.accounts.allergens import Allergen
-from lastloaf.api.fields import UtcDateTime
+from lastloaf.api.fields import UtcDateTime, build_choice_field
 from lastloaf.api.schemas import ResponseSchema
 from lastloaf.geo.schemas import PointSchema
 from lastloaf.listings.models import DietTag, ExpiryType
-from lastloaf.listings.schemas import build_choice_field
 from lastloaf.orders.models import CancelReason, OrderStatus
 from lastloaf.payments.schemas import RefundSchema
 from lastloaf.stores.phones import format_phone
@@ -27,11 +26,11 @@ class OrderItemSchema(ResponseSchema):
     added_allergens = fields.List(build_choice_field(Allergen))
     diet_tags = fields.List(build_choice_field(DietTag))
     expiry_date = fields.Date(allow_none=True)
-    expiry_type = fields.Enum(ExpiryType, by_value=True, allow_none=True)
+    expiry_type = fields.Enum(ExpiryType, by_value=fields.String, allow_none=True)
 
 
 class OrderEventSchema(ResponseSchema):
-    status = fields.Enum(OrderStatus, by_value=True)
+    status = fields.Enum(OrderStatus, by_value=fields.String)
     created_at = UtcDateTime()
 
 
@@ -51,7 +50,7 @@ class PickupLocationSchema(ResponseSchema):
 class OrderSchema(ResponseSchema):
     id = fields.UUID()
     number = fields.Integer()
-    status = fields.Enum(OrderStatus, by_value=True)
+    status = fields.Enum(OrderStatus, by_value=fields.String)
     items = fields.List(fields.Nested(OrderItemSchema))
     total_cents = fields.Integer()
     currency = fields.String()
@@ -59,7 +58,7 @@ class OrderSchema(ResponseSchema):
     pickup_end = UtcDateTime()
     store = fields.Nested(PickupLocationSchema, attribute="pickup_location")
     reject_reason = fields.String(allow_none=True)
-    cancel_reason = fields.Enum(CancelReason, by_value=True, allow_none=True)
+    cancel_reason = fields.Enum(CancelReason, by_value=fields.String, allow_none=True)
     timeline = fields.List(fields.Nested(OrderEventSchema))
     refunds = fields.List(fields.Nested(RefundSchema))
     created_at = UtcDateTime()
@@ -106,7 +105,7 @@ class OrderCountsSchema(ResponseSchema):
 class SkippedOrderSchema(ResponseSchema):
     id = fields.UUID()
     number = fields.Integer()
-    status = fields.Enum(OrderStatus, by_value=True)
+    status = fields.Enum(OrderStatus, by_value=fields.String)
 
 
 class BatchResultSchema(ResponseSchema):

@@ -3,22 +3,19 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validates_schema
 
-from lastloaf.api.fields import MAX_YEAR, MIN_YEAR, CodedMessage
+from lastloaf.api.fields import DATE_RANGE, CodedMessage
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 
 MAX_PERIOD_DAYS = 366
 
 
 class SalesPeriodSchema(BaseSchema):
-    start_date = fields.Date(required=True)
+    start_date = fields.Date(required=True, validate=DATE_RANGE)
     end_date = fields.Date(required=True)
 
     @validates_schema
-    def validate_period(self, data: dict[str, date], **_: Any) -> None:
+    def validate_period(self, data: dict[str, date], **kwargs: Any) -> None:
         start_date, end_date = data["start_date"], data["end_date"]
-        if not MIN_YEAR <= start_date.year <= MAX_YEAR:
-            message = f"year {start_date.year} is not between {MIN_YEAR} and {MAX_YEAR}"
-            raise ValidationError(CodedMessage("outOfRange", message), "start_date")
         if not 0 <= (end_date - start_date).days < MAX_PERIOD_DAYS:
             message = f"{start_date} to {end_date} is not a period of 1 to {MAX_PERIOD_DAYS} days"
             raise ValidationError(CodedMessage("outOfRange", message), "end_date")

@@ -13,7 +13,7 @@ from lastloaf.stores.schemas import (
     UpdateStoreSchema,
 )
 
-blueprint = Blueprint("stores", __name__, description="Stores")
+blueprint = Blueprint("stores", __name__)
 
 
 @blueprint.post("/stores")

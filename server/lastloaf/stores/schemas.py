@@ -1,11 +1,10 @@
-from datetime import date
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
 from marshmallow import ValidationError, fields, validate
 
-from lastloaf.api.fields import MAX_YEAR, MIN_YEAR, Length, Range, Text, UtcDateTime
+from lastloaf.api.fields import DATE_RANGE, Length, Text, UtcDateTime
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
 from lastloaf.config import get_config
 from lastloaf.currencies import get_minimum_total_cents
@@ -36,7 +35,7 @@ def validate_time_zone(name: str) -> None:
 
 class CreateStoreSchema(BaseSchema):
     name = Text(required=True, validate=Length(2, 80))
-    type = fields.Enum(StoreType, by_value=True, required=True)
+    type = fields.Enum(StoreType, by_value=fields.String, required=True)
     address = Text(required=True, validate=Length(3, 200))
     point = fields.Nested(PointSchema, required=True)
     phone = Text(required=True, validate=Length(1, 50))
@@ -48,9 +47,7 @@ class CreateStoreSchema(BaseSchema):
 
 
 class UpdateStoreSchema(CreateStoreSchema):
-    closed_until = fields.Date(
-        allow_none=True, validate=Range(date(MIN_YEAR, 1, 1), date(MAX_YEAR, 12, 31))
-    )
+    closed_until = fields.Date(allow_none=True, validate=DATE_RANGE)
 
     def __init__(self, **kwargs: Any) -> None:
         # partial=True would also make the point's two coordinates optional.
@@ -61,7 +58,7 @@ class UpdateStoreSchema(CreateStoreSchema):
 class StoreSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
-    type = fields.Enum(StoreType, by_value=True)
+    type = fields.Enum(StoreType, by_value=fields.String)
     address = fields.String()
     point = fields.Nested(PointSchema)
     phone = fields.String()
@@ -75,7 +72,7 @@ class StoreSchema(ResponseSchema):
     default_pickup_start = TimeOfDayField()
     default_pickup_end = TimeOfDayField()
     pickup_instructions = fields.String()
-    status = fields.Enum(StoreStatus, by_value=True)
+    status = fields.Enum(StoreStatus, by_value=fields.String)
     rating_average = fields.Float(allow_none=True)
     rating_count = fields.Integer()
     created_at = UtcDateTime()

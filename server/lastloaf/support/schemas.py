@@ -1,5 +1,6 @@
 from marshmallow import fields
 
+from lastloaf.accounts.schemas import MAX_EMAIL_LENGTH
 from lastloaf.api.fields import Length, Text, UtcDateTime
 from lastloaf.api.pagination import PageQuerySchema
 from lastloaf.api.schemas import BaseSchema, ResponseSchema
@@ -55,4 +56,4 @@ class InboxQuerySchema(PageQuerySchema):
 
 
 class OrderLookupQuerySchema(PageQuerySchema):
-    query = Text(required=True, validate=Length(1, 254))
+    query = Text(required=True, validate=Length(1, MAX_EMAIL_LENGTH))

@@ -26,8 +26,14 @@ def lock_users(*user_ids: UUID | None) -> bool:
     return set(locked_ids) == set(user_ids)
 
 
+def lock_acting_user(user_id: UUID) -> None:
+    """Lock as `lock_users` does, raising 401 if the user was deleted during their request."""
+    if not lock_users(user_id):
+        raise UnauthorizedError(f"user {user_id} was deleted")
+
+
 def lock_current_user(user: User, *, for_deletion: bool = False) -> None:
-    """Lock and reload `user`, raising 401 if it was deleted or its tokens were revoked."""
+    """Lock `user` for a change and reload it, raising 401 if it was deleted or signed out."""
     statement = (
         select(User)
         .where(User.id == user.id, User.token_version == user.token_version)

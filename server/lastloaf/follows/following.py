@@ -3,11 +3,10 @@ from uuid import UUID
 from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from lastloaf.accounts.locks import lock_users
+from lastloaf.accounts.locks import lock_acting_user
 from lastloaf.accounts.models import User
 from lastloaf.api.pagination import Page, paginate
 from lastloaf.database import db
-from lastloaf.errors import UnauthorizedError
 from lastloaf.follows.models import Follow
 from lastloaf.stores.models import Store
 
@@ -17,8 +16,7 @@ def is_following(user: User, store: Store) -> bool:
 
 
 def follow_store(user: User, store: Store) -> None:
-    if not lock_users(user.id):
-        raise UnauthorizedError(f"user {user.id} was deleted")
+    lock_acting_user(user.id)
     db.session.execute(
         insert(Follow).values(store_id=store.id, user_id=user.id).on_conflict_do_nothing()
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, or_, select, update
 
-from lastloaf.accounts.locks import lock_users
+from lastloaf.accounts.locks import lock_acting_user
 from lastloaf.accounts.models import User
 from lastloaf.background import run_in_thread
 from lastloaf.database import db, get_current_time
@@ -18,7 +18,6 @@ from lastloaf.errors import (
     InvalidInputError,
     NotFoundError,
     PayloadTooLargeError,
-    UnauthorizedError,
 )
 from lastloaf.gateways import get_gateways
 from lastloaf.listings.image_processing import (
@@ -42,8 +41,7 @@ def create_photo(owner: User, file: IO[bytes]) -> Photo:
     """Store `file` in both sizes. It expires unless a listing uses it."""
     end_read_transaction()
     image = run_in_decoder_thread(file)
-    if not lock_users(owner.id):
-        raise UnauthorizedError(f"user {owner.id} was deleted")
+    lock_acting_user(owner.id)
     photo = Photo(owner_id=owner.id, expires_at=get_current_time() + UNUSED_PHOTO_LIFETIME)
     db.session.add(photo)
     # The row comes first, so a crash leaves no file that the cleanup cannot find.

@@ -12,11 +12,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from lastloaf.accounts.locks import lock_users
+from lastloaf.accounts.locks import lock_acting_user, lock_users
 from lastloaf.accounts.models import User
 from lastloaf.config import get_config
 from lastloaf.database import db
-from lastloaf.errors import ConflictError, InvalidInputError, UnauthorizedError
+from lastloaf.errors import ConflictError, InvalidInputError
 from lastloaf.gateways import get_gateways
 from lastloaf.gateways.payment import (
     AmountTooSmallError,
@@ -117,8 +117,8 @@ def lock_participants(buyer_id: UUID, cart: Cart) -> None:
         .where(Listing.id.in_(cart), Store.owner_id.is_not(None))
         .distinct()
     ).all()
-    if not lock_users(buyer_id, *operator_ids) and not lock_users(buyer_id):
-        raise UnauthorizedError(f"user {buyer_id} was deleted")
+    if not lock_users(buyer_id, *operator_ids):
+        lock_acting_user(buyer_id)
 
 
 def create_payment_intent(order: Order) -> PaymentIntent:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from lastloaf.accounts.models import User
@@ -27,9 +27,11 @@ def list_due_schedule_ids() -> Sequence[UUID]:
     return db.session.scalars(statement.order_by(Schedule.due_at).limit(DUE_BATCH_SIZE)).all()
 
 
-def lock_schedule(schedule_id: UUID) -> Schedule | None:
+def lock_schedule(schedule_id: UUID, *store_conditions: ColumnElement[bool]) -> Schedule | None:
     """Lock the schedule's store and then the schedule, and reload both."""
-    store = db.session.scalar(select(Store).join(Schedule).where(Schedule.id == schedule_id))
+    store = db.session.scalar(
+        select(Store).join(Schedule).where(Schedule.id == schedule_id, *store_conditions)
+    )
     if store is None:
         return None
     lock_store(store)
@@ -37,7 +39,7 @@ def lock_schedule(schedule_id: UUID) -> Schedule | None:
 
 
 def lock_owned_schedule(schedule_id: UUID, owner: User) -> Schedule:
-    schedule = lock_schedule(schedule_id)
-    if schedule is None or schedule.store.owner_id != owner.id:
+    schedule = lock_schedule(schedule_id, Store.owner_id == owner.id)
+    if schedule is None:
         raise NotFoundError(f"schedule {schedule_id} does not exist")
     return schedule

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
-from lastloaf.accounts.locks import lock_users
+from lastloaf.accounts.locks import lock_acting_user, lock_users
 from lastloaf.accounts.models import User
 from lastloaf.accounts.users import list_agent_ids
 from lastloaf.database import db, get_current_time
-from lastloaf.errors import NotFoundError, UnauthorizedError
+from lastloaf.errors import NotFoundError
 from lastloaf.notifications.events import emit_thread_update
 from lastloaf.notifications.models import NotificationKind
 from lastloaf.notifications.outbox import add_notifications
@@ -22,7 +22,7 @@ def start_thread(user: User, body: str, order_id: UUID | None) -> SupportThread:
     """Send `body` in a new thread, or in the user's existing thread about `order_id`."""
     if order_id:
         get_participant_order(order_id, user)
-    lock_author(user)
+    lock_acting_user(user.id)
     thread = upsert_thread(user.id, order_id)
     add_message(thread, AuthorRole.USER, user.id, body)
     db.session.commit()
@@ -30,7 +30,7 @@ def start_thread(user: User, body: str, order_id: UUID | None) -> SupportThread:
 
 
 def send_message(thread: SupportThread, author: User, body: str) -> SupportMessage:
-    lock_author(author)
+    lock_acting_user(author.id)
     role = AuthorRole.USER if author.id == thread.user_id else AuthorRole.AGENT
     message = add_message(thread, role, author.id, body)
     db.session.commit()
@@ -86,8 +86,3 @@ def change_status(thread: SupportThread, status: ThreadStatus) -> None:
     )
     if db.session.scalar(statement.returning(SupportThread.id)) is None:
         raise NotFoundError(f"support thread {thread.id} was deleted with its user")
-
-
-def lock_author(author: User) -> None:
-    if not lock_users(author.id):
-        raise UnauthorizedError(f"user {author.id} was deleted")

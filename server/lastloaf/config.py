@@ -10,7 +10,7 @@ from flask import current_app
 from marshmallow import ValidationError
 from sqlalchemy import URL, make_url
 
-from lastloaf.config_schema import SOCIAL_NETWORKS, EnvironmentSchema
+from lastloaf.config_schema import SOCIAL_NETWORKS, EnvironmentSchema, SmtpSecurity
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
@@ -37,7 +37,7 @@ class Config:
     smtp_host: str
     email_from: str
     smtp_port: int = 587
-    smtp_security: str = "starttls"
+    smtp_security: SmtpSecurity = SmtpSecurity.STARTTLS
     smtp_username: str | None = None
     smtp_password: str | None = None
     social_links: tuple[tuple[str, str], ...] = ()

@@ -2,6 +2,7 @@
 
 import re
 from email.utils import parseaddr
+from enum import StrEnum
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
@@ -22,7 +23,13 @@ SOCIAL_NETWORKS = (
     "bluesky",
 )
 LOG_LEVELS = ("DEBUG", "INFO", "WARNING", "ERROR")
-SMTP_SECURITY_MODES = ("starttls", "tls", "none")
+
+
+class SmtpSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
+
 
 validate_http_url = validate.URL(
     schemes={"http", "https"}, require_tld=False, error="Must be an http:// or https:// URL."
@@ -106,7 +113,7 @@ class EnvironmentSchema(Schema):
     smtp_host = fields.String(required=True)
     email_from = fields.String(required=True, validate=validate_sender)
     smtp_port = fields.Integer(validate=validate.Range(1, 65535))
-    smtp_security = fields.String(validate=validate.OneOf(SMTP_SECURITY_MODES))
+    smtp_security = fields.Enum(SmtpSecurity, by_value=fields.String)
     smtp_username = fields.String()
     smtp_password = fields.String()
     app_link_prefix = fields.String(

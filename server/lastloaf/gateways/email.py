@@ -5,8 +5,9 @@ import ssl
 from contextlib import closing, suppress
 from dataclasses import dataclass, field
 from email.message import EmailMessage
-from enum import StrEnum
 from typing import Protocol
+
+from lastloaf.config_schema import SmtpSecurity
 
 
 class EmailUnavailableError(Exception):
@@ -22,12 +23,6 @@ class EmailGateway(Protocol):
         """Send `message`, or raise EmailUnavailableError or EmailRejectedError."""
 
 
-class SmtpSecurity(StrEnum):
-    STARTTLS = "starttls"
-    TLS = "tls"
-    NONE = "none"
-
-
 def is_invalid_recipient_reply(reply_code: int, reply_text: bytes) -> bool:
     """Return whether a reply to RCPT TO refuses the address itself, so that no retry can succeed.
 
@@ -41,14 +36,10 @@ def is_invalid_recipient_reply(reply_code: int, reply_text: bytes) -> bool:
 class SmtpEmailGateway:
     host: str
     port: int
-    security: str = SmtpSecurity.STARTTLS
+    security: SmtpSecurity = SmtpSecurity.STARTTLS
     username: str | None = None
     password: str | None = field(default=None, repr=False)
     timeout_seconds: float = 10
-
-    def __post_init__(self) -> None:
-        if self.security not in list(SmtpSecurity):
-            raise ValueError(f"security={self.security!r} is not one of {', '.join(SmtpSecurity)}")
 
     def send(self, message: EmailMessage) -> None:
         # Server replies quote the recipient's address, so errors carry reply codes only.

@@ -20,6 +20,7 @@ from lastloaf.database import db
 from lastloaf.extensions import init_limiter, init_socketio
 from lastloaf.follows import routes as follow_routes
 from lastloaf.gateways import Gateways
+from lastloaf.geo import commands as geo_commands
 from lastloaf.geo import routes as geo_routes
 from lastloaf.listings import browse_routes, photo_routes
 from lastloaf.listings import routes as listing_routes
@@ -45,6 +46,7 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 BLUEPRINTS = [
     health.blueprint,
     geo_routes.blueprint,
+    geo_commands.blueprint,
     store_routes.blueprint,
     store_commands.blueprint,
     listing_routes.blueprint,

@@ -2,12 +2,11 @@
 
 from functools import cache
 
-from sqlalchemy import select
-
 from dev.demo.client import ApiClient
 from dev.demo.data import ACCOUNTS, PLACES, Json
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.passwords import hash_password
+from lastloaf.accounts.users import find_user_by_email
 from lastloaf.database import db, get_current_time
 from lastloaf.geo.points import Point
 
@@ -19,7 +18,7 @@ def get_password_hash() -> str:
 
 def sign_in(account: Json, role: Role = Role.BUYER) -> ApiClient:
     """Return a client for `account`, first creating its user with `role` if it is absent."""
-    user = db.session.scalar(select(User).where(User.email == account["email"]))
+    user = find_user_by_email(account["email"])
     if user is None:
         user = User(
             email=account["email"],

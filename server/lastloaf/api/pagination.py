@@ -69,8 +69,10 @@ def paginate(
     """Return the page after `cursor`. `sort_columns` must be non-null and unique together."""
     scope = ",".join(map(str, sort_columns))
     if cursor:
-        values = zip(sort_columns, decode_cursor(cursor, scope), strict=True)
-        last_key = tuple_(*(literal(parse_sort_value(*pair), pair[0].type) for pair in values))
+        texts = zip(sort_columns, decode_cursor(cursor, scope), strict=True)
+        last_key = tuple_(
+            *(literal(parse_sort_value(column, text), column.type) for column, text in texts)
+        )
         key = tuple_(*sort_columns)
         statement = statement.where(key < last_key if descending else key > last_key)
 

@@ -4,12 +4,14 @@ from importlib.metadata import PackageNotFoundError
 from pathlib import Path
 
 import click
-from flask.cli import with_appcontext
 
+from lastloaf.api.openapi import Blueprint
 from lastloaf.geo import gazetteer
 
+blueprint = Blueprint("geo_commands", __name__, cli_group=None)
 
-@click.command("load-gazetteer")
+
+@blueprint.cli.command("load-gazetteer")
 @click.option("--if-empty", is_flag=True, help="Do nothing when a gazetteer is already loaded.")
 @click.option(
     "--extract",
@@ -17,7 +19,6 @@ from lastloaf.geo import gazetteer
     type=click.Path(exists=True, file_okay=False, path_type=Path),
     help="Read towns.json and postcodes.jsonl.gz from this directory, not the world data.",
 )
-@with_appcontext
 def load_gazetteer(if_empty: bool, extract_directory: Path | None) -> None:
     """Replace the towns and postcodes that geocoding uses."""
     if if_empty and gazetteer.is_gazetteer_loaded():

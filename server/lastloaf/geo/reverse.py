@@ -26,11 +26,11 @@ def find_nearest_town(point: Point) -> Town | None:
     return next((town for _, town in list_nearby_towns(point)), None)
 
 
-def find_enclosing_town(point: Point) -> Town | None:
+def get_enclosing_town(point: Point) -> Town:
     """Estimate which town `point` is in: a larger town reaches further from its centre."""
     nearby_towns = list_nearby_towns(point)
     if not nearby_towns:
-        return None
+        raise NotFoundError(f"no town is within {MAX_TOWN_DISTANCE_KM} km of the point")
     _, nearest_town = nearby_towns[0]
     weighted_distances = {
         town: distance_km / (town.population + 1) ** 0.25
@@ -39,10 +39,3 @@ def find_enclosing_town(point: Point) -> Town | None:
         if town.time_zone == nearest_town.time_zone
     }
     return min(weighted_distances, key=lambda town: weighted_distances[town])
-
-
-def get_enclosing_town(point: Point) -> Town:
-    town = find_enclosing_town(point)
-    if town is None:
-        raise NotFoundError(f"no town is within {MAX_TOWN_DISTANCE_KM} km of the point")
-    return town

@@ -5,7 +5,7 @@ from flask import Response
 from lastloaf.api.openapi import Blueprint
 from lastloaf.api.pagination import Page, build_page_schema
 from lastloaf.extensions import limiter
-from lastloaf.geo import commands, countries, geocoding, reverse, tiles
+from lastloaf.geo import countries, geocoding, reverse, tiles
 from lastloaf.geo.labels import describe_location
 from lastloaf.geo.points import Point
 from lastloaf.geo.schemas import (
@@ -20,8 +20,7 @@ from lastloaf.geo.schemas import (
 
 TILE_MAX_AGE_SECONDS = 7 * 24 * 3600
 
-blueprint = Blueprint("geo", __name__, cli_group=None)
-blueprint.cli.add_command(commands.load_gazetteer)
+blueprint = Blueprint("geo", __name__)
 
 
 @blueprint.get("/geocode")

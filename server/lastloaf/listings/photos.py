@@ -33,8 +33,8 @@ from lastloaf.read_transactions import end_read_transaction
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)
 DELETION_BATCH_SIZE = 200
 
-# Decoding the largest accepted image takes hundreds of megabytes, so uploads take turns.
-_decoder_semaphore = BoundedSemaphore(1)
+# Decoding the largest accepted image takes hundreds of megabytes, so uploads are serialized.
+decoder_semaphore = BoundedSemaphore(1)
 
 
 def create_photo(owner: User, file: IO[bytes]) -> Photo:
@@ -62,7 +62,7 @@ def run_in_decoder_thread(file: IO[bytes]) -> EncodedImage:
         except UnsupportedImageError as error:
             return InvalidInputError(str(error), code="unsupportedPhoto")
 
-    with _decoder_semaphore:
+    with decoder_semaphore:
         result = run_in_thread(encode_or_refuse)
     if isinstance(result, ApiError):
         raise result

@@ -147,7 +147,8 @@ def create_payment_intent(order: Order) -> PaymentIntent:
 def attach_payment_intent(order: Order, intent: PaymentIntent) -> PaymentIntent:
     """Attach `intent` unless a concurrent replay attached another; return the attached one."""
     lock_order(order)
-    attached_intent_id = order.payment_intent_id = order.payment_intent_id or intent.id
+    attached_intent_id = order.payment_intent_id or intent.id
+    order.payment_intent_id = attached_intent_id
     if attached_intent_id != intent.id or order.status is OrderStatus.CANCELLED:
         add_intent_cancellation(intent.id)
     db.session.commit()

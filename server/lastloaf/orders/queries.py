@@ -101,6 +101,6 @@ def count_open_orders(store: Store) -> dict[str, int]:
         select(Order.status, func.count())
         .where(Order.store_id == store.id, Order.status.in_(OPEN_STATUSES))
         .group_by(Order.status)
-    )
-    counts = {status: count for status, count in rows}  # noqa: C416
+    ).all()
+    counts = dict(rows)
     return {group.value: counts.get(status, 0) for group, status in OPEN_GROUP_STATUSES.items()}

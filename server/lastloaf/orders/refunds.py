@@ -33,7 +33,8 @@ def refund_order(
     order: Order, actor: RefundActor, reason: str | None = None, amount_cents: int | None = None
 ) -> int:
     """Refund `amount_cents` of the locked `order`, by default all that is left; return it."""
-    amount_cents = amount_cents or order.refundable_cents
+    if amount_cents is None:
+        amount_cents = order.refundable_cents
     add_refund(
         order_id=order.id,
         payment_intent_id=str(order.payment_intent_id),

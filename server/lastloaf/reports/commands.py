@@ -9,7 +9,7 @@ from lastloaf.gateways.payment import PaymentGatewayError
 from lastloaf.reports.audit import audit_deadlines, audit_outbox, audit_stock
 from lastloaf.reports.payment_audit import audit_payments
 
-blueprint = Blueprint("audit", __name__, cli_group=None)
+blueprint = Blueprint("report_commands", __name__, cli_group=None)
 
 
 class IncompleteAuditError(click.ClickException):

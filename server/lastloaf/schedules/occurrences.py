@@ -38,10 +38,8 @@ def set_next_occurrence(schedule: Schedule, earliest_date: date) -> None:
 def reset_next_occurrence(schedule: Schedule) -> None:
     """Choose the first occurrence in the future, on a day that has not published yet."""
     today = get_store_date(schedule.store)
-    has_time_passed = convert_to_utc(schedule.store, today, schedule.publish_time) <= (
-        get_current_time()
-    )
-    is_today_over = has_time_passed or schedule.last_published_date == today
+    publish_at = convert_to_utc(schedule.store, today, schedule.publish_time)
+    is_today_over = publish_at <= get_current_time() or schedule.last_published_date == today
     set_next_occurrence(schedule, today + ONE_DAY if is_today_over else today)
 
 

@@ -29,10 +29,9 @@ def resolve_region(point: Point, country_code: str | None, time_zone: str | None
         message = f"currency {currency} of countryCode {country_code} is not supported"
         raise InvalidFieldError("countryCode", "unsupportedCurrency", message)
 
-    if time_zone is None:
-        is_town_in_country = town is not None and town.country_code == country_code
-        time_zone = town.time_zone if town and is_town_in_country else _get_time_zone(country_code)
-    return Region(country_code, time_zone, currency)
+    if time_zone is None and town and town.country_code == country_code:
+        time_zone = town.time_zone
+    return Region(country_code, time_zone or get_only_time_zone(country_code), currency)
 
 
 def resolve_changed_region(
@@ -58,7 +57,7 @@ def _is_same_region(*points: Point) -> bool:
     return len({town and (town.country_code, town.time_zone) for town in towns}) == 1
 
 
-def _get_time_zone(country_code: str) -> str:
+def get_only_time_zone(country_code: str) -> str:
     time_zones = list_time_zones(country_code)
     if len(time_zones) != 1:
         message = f"countryCode {country_code} has {len(time_zones)} time zones; give timeZone"

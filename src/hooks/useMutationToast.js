@@ -1,32 +1,18 @@
-import { useTranslation } from 'react-i18next';
+import { useToast } from '../components';
+import { useErrorToast } from './useErrorToast';
 
-import { useToast } from '../components/overlays/ToastProvider';
-import { translateFieldError } from '../utils/forms';
-import { useErrorMessage } from './useErrorMessage';
-
-/** For mutations without a form, whose field errors have nowhere else to appear. */
+/** Returns a function that shows the outcome of `request` and resolves to whether it succeeded. */
 export const useMutationToast = () => {
-  const { t } = useTranslation('errors');
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
-  const describeError = error => {
-    const [fieldCode] = Object.values(error.fields ?? {});
-    return fieldCode
-      ? translateFieldError(t, fieldCode)
-      : getErrorMessage(error);
-  };
-
-  /** Shows the outcome of `request`, and resolves to whether it succeeded. */
-  const reportMutation = async (request, successMessage) => {
+  return async (request, successMessage) => {
     const { error } = await request;
     if (error) {
-      showToast(describeError(error), { tone: 'error' });
+      showError(error);
     } else {
       showToast(successMessage);
     }
     return !error;
   };
-
-  return reportMutation;
 };

@@ -1,25 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCreateDataExportLinkMutation } from '../../../api';
-import { MenuRow, useToast } from '../../../components';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { MenuRow } from '../../../components';
+import { useOpenDownload } from '../../../hooks/useOpenDownload';
 
 const DataExportRow = () => {
   const { t } = useTranslation('account');
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
-  const openUrl = useOpenUrl();
+  const openDownload = useOpenDownload();
   const [createDataExportLink] = useCreateDataExportLinkMutation();
-
-  const downloadData = async () => {
-    const { data, error } = await createDataExportLink();
-    if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
-    } else {
-      await openUrl(data.url);
-    }
-  };
 
   return (
     <MenuRow
@@ -27,7 +15,7 @@ const DataExportRow = () => {
       title={t('dataExport.title')}
       subtitle={t('dataExport.subtitle')}
       trailingIcon="open-in-new"
-      onPress={downloadData}
+      onPress={() => openDownload(createDataExportLink())}
     />
   );
 };

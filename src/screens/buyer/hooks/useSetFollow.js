@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useSetFollowMutation } from '../../../api';
 import { useToast } from '../../../components';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { selectUser } from '../../../redux/sessionSlice';
 
@@ -10,7 +10,7 @@ import { selectUser } from '../../../redux/sessionSlice';
 export const useSetFollow = store => {
   const { t } = useTranslation('browse');
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { requestPermission } = useNotificationPermission();
   const isPushEnabled = useSelector(state => selectUser(state)?.pushEnabled);
   const [setFollow] = useSetFollowMutation();
@@ -18,7 +18,7 @@ export const useSetFollow = store => {
   return async isFollowing => {
     const { error } = await setFollow({ storeId: store.id, isFollowing });
     if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     } else if (isFollowing) {
       const hasAlerts =
         isPushEnabled && (await requestPermission()) === 'granted';

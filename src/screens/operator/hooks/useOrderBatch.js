@@ -4,7 +4,7 @@ import {
   useMarkOrdersReadyMutation,
 } from '../../../api';
 import { useDialog, useToast } from '../../../components';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useOwnStore } from '../../../hooks/useOwnStore';
 import { getPageItems } from '../../../utils/pages';
 
@@ -39,7 +39,7 @@ export const useOrderBatch = (group, query) => {
   const { data: store } = useOwnStore();
   const { showToast } = useToast();
   const dialog = useDialog();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [confirmOrders] = useConfirmOrdersMutation();
   const [markOrdersReady] = useMarkOrdersReadyMutation();
   const mutate = { new: confirmOrders, confirmed: markOrdersReady }[group];
@@ -78,7 +78,7 @@ export const useOrderBatch = (group, query) => {
         reportResult(orderIds.length, skippedOrders);
       }
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
   };
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelOrderMutation } from '../../../../api';
-import { Button, useDialog, useToast } from '../../../../components';
-import { useErrorMessage } from '../../../../hooks/useErrorMessage';
+import { Button, useDialog } from '../../../../components';
+import { useErrorToast } from '../../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 
 const CANCELLABLE_STATUSES = ['pendingPayment', 'paid'];
@@ -12,8 +12,7 @@ const OrderActions = ({ order }) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const dialog = useDialog();
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const [cancelOrder] = useCancelOrderMutation();
 
@@ -30,7 +29,7 @@ const OrderActions = ({ order }) => {
     }
     const { error } = await cancelOrder(order.id);
     if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
   };
 

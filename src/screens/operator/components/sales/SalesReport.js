@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateSalesExportLinkMutation } from '../../../../api';
-import { Card, SectionTitle, useToast } from '../../../../components';
+import { Card, SectionTitle } from '../../../../components';
 import AmountRow from '../../../../components/orders/AmountRow';
-import { useErrorMessage } from '../../../../hooks/useErrorMessage';
-import { useOpenUrl } from '../../../../hooks/useOpenUrl';
+import { useOpenDownload } from '../../../../hooks/useOpenDownload';
 import MetricTiles from './MetricTiles';
 import NetAmountRows from './NetAmountRows';
 import SalesChart from './SalesChart';
@@ -12,22 +11,11 @@ import SalesDayList from './SalesDayList';
 
 const SalesReport = ({ sales, salesParams }) => {
   const { t } = useTranslation('sales');
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
-  const openUrl = useOpenUrl();
+  const openDownload = useOpenDownload();
   const [createExportLink] = useCreateSalesExportLinkMutation();
   const [metric, setMetric] = useState('netCents');
   const { currency, days, totals } = sales;
   const hasChart = days.length > 1;
-
-  const exportCsv = async () => {
-    const { data: link, error } = await createExportLink(salesParams);
-    if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
-    } else {
-      await openUrl(link.url);
-    }
-  };
 
   return (
     <>
@@ -40,7 +28,7 @@ const SalesReport = ({ sales, salesParams }) => {
       <SectionTitle
         title={t('breakdown.title')}
         actionTitle={t('breakdown.export')}
-        onActionPress={exportCsv}
+        onActionPress={() => openDownload(createExportLink(salesParams))}
       />
       <Card>
         <AmountRow

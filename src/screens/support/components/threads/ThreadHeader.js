@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useCloseThreadMutation } from '../../../../api';
-import { Header, IconButton, useToast } from '../../../../components';
-import { useErrorMessage } from '../../../../hooks/useErrorMessage';
+import { Header, IconButton } from '../../../../components';
+import { useErrorToast } from '../../../../hooks/useErrorToast';
 import { useIsKeyboardVisible } from '../../../../hooks/useIsKeyboardVisible';
 import { selectMode } from '../../../../redux/sessionSlice';
 import { useThreadLabels } from '../../hooks/useThreadLabels';
@@ -11,8 +11,7 @@ import ThreadOrderCard from './ThreadOrderCard';
 
 const ThreadHeader = ({ conversation }) => {
   const { t } = useTranslation('support');
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { userName } = useThreadLabels(conversation);
   const isSupportMode = useSelector(selectMode) === 'support';
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -22,7 +21,7 @@ const ThreadHeader = ({ conversation }) => {
   const handleClose = async () => {
     const { error } = await closeThread(thread.id);
     if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
   };
 

@@ -42,6 +42,7 @@ export { default as SegmentedTabs } from './SegmentedTabs';
 export { default as EmptyState } from './states/EmptyState';
 export { default as ErrorBoundary } from './states/ErrorBoundary';
 export { default as ErrorState } from './states/ErrorState';
+export { default as LoadingView } from './states/LoadingView';
 export { default as PagedList } from './states/PagedList';
 export { default as QueryState } from './states/QueryState';
 export { default as Skeleton } from './states/Skeleton';

@@ -1,22 +1,22 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { LIMITED_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../AppText';
 import MascotCircle from '../mascot/MascotCircle';
+import { useMascotSize } from '../mascot/useMascotSize';
 import Header from './Header';
 
-const MAX_CIRCLE_SIZE = 168;
-const MIN_CIRCLE_SIZE = 52;
-const HEIGHT_WITHOUT_CIRCLE = 600;
+const MASCOT_LAYOUT = {
+  minSize: 52,
+  maxSize: 168,
+  // For the texts and the form below.
+  reservedHeight: 600,
+};
 
 /** Shrinks to its title while the keyboard needs the space. */
 const MascotHeader = ({ title, titleVariant = 'headline', message }) => {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const circleSize = Math.min(
-    MAX_CIRCLE_SIZE,
-    Math.max(MIN_CIRCLE_SIZE, windowHeight / fontScale - HEIGHT_WITHOUT_CIRCLE),
-  );
+  const circleSize = useMascotSize(MASCOT_LAYOUT);
 
   if (isKeyboardVisible) {
     return <Header title={title} />;

@@ -1,14 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import MascotCircle from '../mascot/MascotCircle';
+import { useMascotSize } from '../mascot/useMascotSize';
 
-const MAX_CIRCLE_SIZE = 210;
-const MIN_CIRCLE_SIZE = 72;
-// Room for a header, the texts, the action and a tab bar.
-const HEIGHT_WITHOUT_CIRCLE = 500;
+const MASCOT_LAYOUT = {
+  minSize: 72,
+  maxSize: 210,
+  // For a header, the texts, the action and a tab bar.
+  reservedHeight: 500,
+};
 
 const EmptyState = ({
   pose = 'empty',
@@ -19,12 +22,8 @@ const EmptyState = ({
   style,
   children,
 }) => {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
   const { isNarrow, hasLargeText } = useLayoutSize();
-  const circleSize = Math.min(
-    MAX_CIRCLE_SIZE,
-    Math.max(MIN_CIRCLE_SIZE, windowHeight / fontScale - HEIGHT_WITHOUT_CIRCLE),
-  );
+  const circleSize = useMascotSize(MASCOT_LAYOUT);
 
   return (
     <View

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow, MenuRow, QueryState, Screen } from '../../components';
+import MissingItemsRow from '../../components/orders/MissingItemsRow';
 import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
 import OrderFactsCard from '../../components/orders/OrderFactsCard';
 import OrderItemList from '../../components/orders/OrderItemList';
 import OrderTimeline from '../../components/orders/OrderTimeline';
 import RefundList from '../../components/orders/RefundList';
 import StaffOrderSkeleton from '../../components/orders/StaffOrderSkeleton';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreOrder } from '../../hooks/useStoreOrder';
 import { isOrderOpen } from '../../utils/orderProgress';
 import { getRefundedCents } from '../../utils/orderRefunds';
@@ -27,7 +27,6 @@ const getSettlement = order => {
 const StoreOrderDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('storeOrders');
   const { orderId } = route.params;
-  const isOnline = useIsOnline();
   const orderQuery = useStoreOrder(orderId);
   const [sheet, setSheet] = useState(null);
   const order = orderQuery.data;
@@ -76,13 +75,7 @@ const StoreOrderDetailScreen = ({ navigation, route }) => {
             <RefundList order={order} />
             <Card>
               {isOrderOpen(order) && (
-                <MenuRow
-                  icon="basket-remove-outline"
-                  title={t('missing.action')}
-                  subtitle={t('missing.actionHint')}
-                  disabled={!isOnline}
-                  onPress={() => setSheet('missingItems')}
-                />
+                <MissingItemsRow onPress={() => setSheet('missingItems')} />
               )}
               <MenuRow
                 icon="lifebuoy"

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateStoreMutation } from '../../api';
-import { Button } from '../../components';
 import FormScreen from '../../components/form/FormScreen';
+import SubmitButton from '../../components/form/SubmitButton';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useOwnStore } from '../../hooks/useOwnStore';
@@ -34,7 +34,7 @@ const StoreSettingsScreen = () => {
       formik={formik}
       title={t('settings.title')}
       subtitle={store.name}
-      footer={<Button title={t('settings.save')} onPress={formik.submitForm} />}
+      footer={<SubmitButton title={t('settings.save')} />}
     >
       <StoreStatusNotice />
       <StoreFormSections store={store} />

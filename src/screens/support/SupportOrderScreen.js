@@ -1,21 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetSupportOrderQuery } from '../../api';
-import {
-  Card,
-  InfoRow,
-  MenuRow,
-  Notice,
-  QueryState,
-  Screen,
-} from '../../components';
+import { Card, InfoRow, Notice, QueryState, Screen } from '../../components';
+import MissingItemsRow from '../../components/orders/MissingItemsRow';
 import MissingItemsSheet from '../../components/orders/MissingItemsSheet';
 import OrderFactsCard from '../../components/orders/OrderFactsCard';
 import OrderItemList from '../../components/orders/OrderItemList';
 import OrderTimeline from '../../components/orders/OrderTimeline';
 import RefundList from '../../components/orders/RefundList';
 import StaffOrderSkeleton from '../../components/orders/StaffOrderSkeleton';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { isOrderSold } from '../../utils/orderRefunds';
 import RefundActions from './components/orders/RefundActions';
@@ -23,7 +16,6 @@ import RefundOrderSheet from './components/orders/RefundOrderSheet';
 
 const SupportOrderScreen = ({ route }) => {
   const { t } = useTranslation('storeOrders');
-  const isOnline = useIsOnline();
   const orderQuery = useGetSupportOrderQuery(route.params.orderId);
   useRefetchOnFocus(orderQuery);
   const [sheet, setSheet] = useState(null);
@@ -74,13 +66,7 @@ const SupportOrderScreen = ({ route }) => {
             <RefundList order={order} />
             {isOrderSold(order) && (
               <Card>
-                <MenuRow
-                  icon="basket-remove-outline"
-                  title={t('missing.action')}
-                  subtitle={t('missing.actionHint')}
-                  disabled={!isOnline}
-                  onPress={() => setSheet('missingItems')}
-                />
+                <MissingItemsRow onPress={() => setSheet('missingItems')} />
               </Card>
             )}
           </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../../../components';
+import { getNextKeyProps } from '../../../../components/form/returnKeys';
 import { LIMITED_FONT_SCALE, spacing } from '../../../../theme';
 import {
   formatCardNumber,
@@ -34,9 +35,7 @@ const CardFields = ({ isEditable }) => {
         icon="credit-card-outline"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         autoComplete="cc-number"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => expiryRef.current.focus()}
+        {...getNextKeyProps(expiryRef)}
       />
       <View style={styles.row}>
         <FormField
@@ -47,9 +46,7 @@ const CardFields = ({ isEditable }) => {
           label={t('card.expiry')}
           placeholder={t('card.expiryPlaceholder')}
           autoComplete="cc-exp"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => cvcRef.current.focus()}
+          {...getNextKeyProps(cvcRef)}
           style={styles.field}
         />
         <FormField

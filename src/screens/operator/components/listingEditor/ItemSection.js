@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../../../components';
+import { getNextKeyProps } from '../../../../components/form/returnKeys';
 import { CATEGORIES, CATEGORY_ICONS } from '../../../../utils/enums';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -23,9 +24,7 @@ const ItemSection = () => {
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
         maxLength={MAX_TITLE_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => descriptionRef.current.focus()}
+        {...getNextKeyProps(descriptionRef)}
       />
       <FormField
         ref={descriptionRef}

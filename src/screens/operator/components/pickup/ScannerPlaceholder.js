@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Card } from '../../../../components';
 import MascotCircle from '../../../../components/mascot/MascotCircle';
+import { useMascotSize } from '../../../../components/mascot/useMascotSize';
 import { spacing } from '../../../../theme';
 
 const POSES = {
@@ -10,18 +11,16 @@ const POSES = {
   unavailable: 'error',
   offline: 'offline',
 };
-const MAX_MASCOT_SIZE = 180;
-const MIN_MASCOT_SIZE = 56;
-// Room for the header, the texts, the action, the code field and the tab bar.
-const HEIGHT_WITHOUT_MASCOT = 540;
+const MASCOT_LAYOUT = {
+  minSize: 56,
+  maxSize: 180,
+  // For the header, the texts, the action, the code field and the tab bar.
+  reservedHeight: 540,
+};
 
 const ScannerPlaceholder = ({ reason, children }) => {
   const { t } = useTranslation('storeOrders');
-  const { height, fontScale } = useWindowDimensions();
-  const mascotSize = Math.min(
-    MAX_MASCOT_SIZE,
-    Math.max(MIN_MASCOT_SIZE, height / fontScale - HEIGHT_WITHOUT_MASCOT),
-  );
+  const mascotSize = useMascotSize(MASCOT_LAYOUT);
 
   return (
     <Card style={styles.card}>

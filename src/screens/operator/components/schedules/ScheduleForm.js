@@ -7,6 +7,7 @@ import {
   FormField,
 } from '../../../../components';
 import FormScreen from '../../../../components/form/FormScreen';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useScheduleForm } from '../../hooks/useScheduleForm';
 import FormSection from '../form/FormSection';
@@ -28,9 +29,7 @@ const ScheduleForm = ({ title, store, listing, schedule }) => {
       formik={formik}
       title={title}
       subtitle={store.name}
-      footer={
-        <Button title={t('schedules.save')} onPress={formik.submitForm} />
-      }
+      footer={<SubmitButton title={t('schedules.save')} />}
     >
       <Card>
         <ItemSummary

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCreateStoreMutation } from '../../../../api';
-import { Button } from '../../../../components';
 import FormScreen from '../../../../components/form/FormScreen';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { createValidator } from '../../../../utils/forms';
 import {
@@ -29,9 +29,7 @@ const NewStoreStep = ({ onCreated }) => {
       title={t('setup.title')}
       subtitle={t('setup.detailsStep')}
       headerContent={<SetupProgress stepNumber={1} />}
-      footer={
-        <Button title={t('setup.continue')} onPress={formik.submitForm} />
-      }
+      footer={<SubmitButton title={t('setup.continue')} />}
     >
       <StoreFormSections />
     </FormScreen>

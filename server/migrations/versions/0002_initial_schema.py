@@ -505,7 +505,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_orders_open_store",
         "orders",
-        ["store_id", "status", "pickup_start", "id"],
+        ["store_id", "status", "pickup_start", "number"],
         unique=False,
         postgresql_where=sa.text("status IN ('paid', 'confirmed', 'ready')"),
     )

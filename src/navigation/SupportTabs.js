@@ -1,8 +1,8 @@
 import { useGetInboxInfiniteQuery } from '../api';
 import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
-import { getPageItems } from '../utils/pages';
 import InboxScreen from '../screens/support/InboxScreen';
 import OrderLookupScreen from '../screens/support/OrderLookupScreen';
+import { getPageItems } from '../utils/pages';
 import ModeTabs from './ModeTabs';
 
 const TABS = [

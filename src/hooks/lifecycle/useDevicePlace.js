@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-
 import { useServices } from '../../context/ServicesProvider';
 import { placeChanged, selectPlace } from '../../redux/locationSlice';
 import { getDistanceKm } from '../../utils/distance';
-import { useAppState } from '../useAppState';
+import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
 
 // GPS noise must not reload Home or invalidate its offline copy.
@@ -37,7 +36,7 @@ const refreshDevicePlace =
 export const useDevicePlace = () => {
   const dispatch = useDispatch();
   const services = useServices();
-  const isActive = useAppState();
+  const isActive = useIsAppActive();
   const isOnline = useIsOnline();
 
   useEffect(() => {

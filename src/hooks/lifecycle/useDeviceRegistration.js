@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-
 import {
   useRegisterDeviceMutation,
   useUnregisterDeviceMutation,
@@ -12,7 +11,7 @@ import {
   selectNotificationPermission,
 } from '../../redux/deviceSlice';
 import { selectUser } from '../../redux/sessionSlice';
-import { useAppState } from '../useAppState';
+import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
 
 /** Keeps the device registered exactly while it can show a push. */
@@ -24,7 +23,7 @@ export const useDeviceRegistration = () => {
   const installationId = useSelector(selectInstallationId);
   const permission = useSelector(selectNotificationPermission);
   const user = useSelector(selectUser);
-  const isActive = useAppState();
+  const isActive = useIsAppActive();
   const isOnline = useIsOnline();
 
   const canSync = user !== null && permission !== null && isOnline;

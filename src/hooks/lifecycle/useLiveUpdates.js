@@ -1,13 +1,12 @@
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-
 import { openSocket } from '../../api/socketClient';
 import { useConfig } from '../../context/ServicesProvider';
 import { selectInstallationId } from '../../redux/deviceSlice';
 import { selectToken } from '../../redux/sessionSlice';
 import { SOCKET_EVENT_ACTIONS } from '../../redux/socketEvents';
-import { useAppState } from '../useAppState';
+import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
 
 /** Holds a socket while the user is signed in, online and in the app. */
@@ -16,7 +15,7 @@ export const useLiveUpdates = () => {
   const { apiUrl } = useConfig();
   const token = useSelector(selectToken);
   const deviceToken = useSelector(selectInstallationId);
-  const isActive = useAppState();
+  const isActive = useIsAppActive();
   const isOnline = useIsOnline();
 
   useEffect(() => {

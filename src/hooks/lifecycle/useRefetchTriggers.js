@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-
 import { api } from '../../api';
 import { useServices } from '../../context/ServicesProvider';
 import { connectivityChanged } from '../../redux/connectivitySlice';
-import { useAppState } from '../useAppState';
+import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
 
 const { onFocus, onFocusLost, onOffline, onOnline } = api.internalActions;
@@ -14,7 +13,7 @@ export const useRefetchTriggers = () => {
   const dispatch = useDispatch();
   const { network } = useServices();
   const isOnline = useIsOnline();
-  const isActive = useAppState();
+  const isActive = useIsAppActive();
 
   useEffect(
     () =>

@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
-
 import { useGetOrderQuery } from '../../../api';
 import { useAppLink } from '../../../hooks/useAppLink';
-import { useAppState } from '../../../hooks/useAppState';
+import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectCheckoutOrderId } from '../../../redux/checkoutSlice';
 
@@ -17,7 +16,7 @@ export const useCheckoutSyncTriggers = onSync => {
   const { currentData: order } = useGetOrderQuery(orderId ?? skipToken);
   const hasResult = Boolean(order) && order.status !== 'pendingPayment';
   const isOnline = useIsOnline();
-  const isActive = useAppState();
+  const isActive = useIsAppActive();
 
   const syncIfPending = () => orderId && onSync();
   const handleTrigger = useEffectEvent(syncIfPending);

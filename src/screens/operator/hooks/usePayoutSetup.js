@@ -1,17 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-
 import {
   useCreatePayoutOnboardingLinkMutation,
   useSyncPayoutsMutation,
 } from '../../../api';
 import { useServices } from '../../../context/ServicesProvider';
 import { useAppLink } from '../../../hooks/useAppLink';
-import { useAppState } from '../../../hooks/useAppState';
+import { useIsAppActive } from '../../../hooks/useIsAppActive';
 
 /** Returning from onboarding does not prove completion, so every return syncs. */
 export const usePayoutSetup = store => {
   const { linking } = useServices();
-  const isAppActive = useAppState();
+  const isAppActive = useIsAppActive();
   const [createLink] = useCreatePayoutOnboardingLinkMutation();
   const [syncPayouts, syncResult] = useSyncPayoutsMutation();
   const [error, setError] = useState(null);

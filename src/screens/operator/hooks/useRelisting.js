@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useRelistListingsMutation } from '../../../api';
-import { endsAfterUseBy } from '../forms/windowForm';
 import { useMutationToast } from '../../../hooks/useMutationToast';
+import { endsAfterUseBy } from '../forms/windowForm';
 
 const PRESELECTED_COUNT = 6;
 

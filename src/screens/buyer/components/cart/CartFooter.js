@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-
 import { AppText, Button } from '../../../../components';
-import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import AmountRow from '../../../../components/orders/AmountRow';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { getCheckoutBlocker } from '../../../../utils/cartProblems';

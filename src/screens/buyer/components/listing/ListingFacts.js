@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow, MenuRow } from '../../../../components';
-import AllergenRow from '../../../../components/listings/AllergenRow';
-import ExpiryRow from '../../../../components/listings/ExpiryRow';
 import PinMap from '../../../../components/map/PinMap';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useOpenStore } from '../../hooks/useOpenStore';
+import AllergenRow from './AllergenRow';
+import ExpiryRow from './ExpiryRow';
 
 const ListingFacts = ({ listing, availability, now }) => {
   const { t } = useTranslation('browse');

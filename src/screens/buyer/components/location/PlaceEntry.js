@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText, Button, Divider } from '../../../../components';
 import LocationFailureNotice from '../../../../components/location/LocationFailureNotice';
-import PlaceSearch from '../../../../components/location/PlaceSearch';
 import { useCurrentPosition } from '../../../../components/location/useCurrentPosition';
 import { placeChanged } from '../../../../redux/locationSlice';
 import { spacing } from '../../../../theme';
+import PlaceSearch from './PlaceSearch';
 
 /** Sets the buyer's place from the device's position or a geocoded search. */
 const PlaceEntry = ({ onPlaceChange }) => {

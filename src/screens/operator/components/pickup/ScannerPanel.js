@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
-import { useAppState } from '../../../../hooks/useAppState';
+import { useIsAppActive } from '../../../../hooks/useIsAppActive';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import ScannerPlaceholder from './ScannerPlaceholder';
@@ -13,7 +13,7 @@ const ScannerPanel = ({ isVerifying, onScan }) => {
   const { t } = useTranslation('storeOrders');
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const isInForeground = useAppState();
+  const isInForeground = useIsAppActive();
   const isVisible = isFocused && isInForeground;
   const permission = useCameraPermission(isVisible);
   const [hasFailed, setHasFailed] = useState(false);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useUpdateScheduleMutation } from '../../../../api';
 import {
   AppText,
@@ -13,10 +12,10 @@ import {
   Touchable,
 } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useMutationToast } from '../../../../hooks/useMutationToast';
 import { getStoreDate } from '../../../../utils/storeHours';
 import { WEEKDAYS } from '../../forms/scheduleForm';
 import { toPickupWindow } from '../../forms/windowForm';
-import { useMutationToast } from '../../../../hooks/useMutationToast';
 import ItemSummary from '../listings/ItemSummary';
 
 const ScheduleCard = ({ schedule, store }) => {

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useUpdateStoreMutation } from '../../../../api';
 import { AppText, Button, Card, DateTimeField } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useMutationToast } from '../../../../hooks/useMutationToast';
 import { getStoreDate, isStoreClosed } from '../../../../utils/storeHours';
 import { addDays, toInstant } from '../../../../utils/wallTime';
-import { useMutationToast } from '../../../../hooks/useMutationToast';
 
 const getStartOfTomorrow = store =>
   new Date(

@@ -10,5 +10,5 @@ const subscribeToAppState = onChange => {
 const isInForeground = () => AppState.currentState !== 'background';
 
 /** Returns whether the app is in the foreground. */
-export const useAppState = () =>
+export const useIsAppActive = () =>
   useSyncExternalStore(subscribeToAppState, isInForeground);

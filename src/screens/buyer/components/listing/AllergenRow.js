@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import InfoRow from '../InfoRow';
-import { useFoodLabels } from './useFoodLabels';
+import { InfoRow } from '../../../../components';
+import { useFoodLabels } from '../../../../components/listings/useFoodLabels';
 
 const AllergenRow = ({ item }) => {
   const { t } = useTranslation('browse');

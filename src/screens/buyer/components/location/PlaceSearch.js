@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import Button from '../Button';
-import TextField from '../form/TextField';
-import PlaceCandidateList from './PlaceCandidateList';
-import { usePlaceSearch } from './usePlaceSearch';
+import { Button, TextField } from '../../../../components';
+import PlaceCandidateList from '../../../../components/location/PlaceCandidateList';
+import { usePlaceSearch } from '../../../../components/location/usePlaceSearch';
 
 const MAX_QUERY_LENGTH = 200;
 

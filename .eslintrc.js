@@ -54,6 +54,38 @@ const PHONE_RULES = {
   ],
 };
 
+// A directory of src/ imports only from its own layer and from later ones.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks', 'context'],
+  ['redux'],
+  ['api'],
+  ['utils', 'theme', 'i18n'],
+];
+
+const restrictImports = directories => ({
+  'no-restricted-imports': [
+    'error',
+    {
+      paths: ['@env', 'react-dom', 'react-native-web'],
+      patterns: [
+        {
+          group: ['dev', 'test', 'services', ...directories].map(
+            name => `**/${name}`,
+          ),
+          message: 'See the import direction in docs/architecture.md.',
+        },
+      ],
+    },
+  ],
+});
+
+const LAYER_OVERRIDES = LAYERS.map((directories, index) => ({
+  files: directories.map(name => `src/${name}/**`),
+  rules: restrictImports(LAYERS.slice(0, index).flat()),
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -73,17 +105,9 @@ module.exports = {
   overrides: [
     {
       files: ['App.js', 'src/**'],
-      rules: {
-        ...PHONE_RULES,
-        'no-restricted-imports': [
-          'error',
-          {
-            paths: ['@env', 'react-dom', 'react-native-web'],
-            patterns: ['**/dev/**', '**/test/**'],
-          },
-        ],
-      },
+      rules: { ...PHONE_RULES, ...restrictImports([]) },
     },
+    ...LAYER_OVERRIDES,
     { files: ['dev/**', 'test/**', '*.config.js'], env: { node: true } },
     { files: ['dev/preview/**', 'test/e2e/**'], env: { browser: true } },
     {

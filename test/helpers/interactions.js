@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Presses a control, and waits for the validation or request that it starts. */
-export const pressControl = async (name, role) => {
+export const pressControl = async (role, name) => {
   const control = await screen.findByRole(role, { name });
   await act(async () => {
     fireEvent.press(control);
   });
 };
 
-export const pressButton = name => pressControl(name, 'button');
+export const pressButton = name => pressControl('button', name);
 
 export const fillField = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { useLeaveConfirmation } from '../../src/hooks/useLeaveConfirmation';
 import { renderAppHook } from '../helpers';
+import { pressButton } from '../helpers/interactions';
 
 test.each([
   ['Discard', 'Tabs'],
@@ -12,8 +13,7 @@ test.each([
   );
   act(() => navigationRef.goBack());
 
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await pressButton(name);
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute),

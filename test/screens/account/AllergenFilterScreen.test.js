@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
-import { buildUser } from '../../fakes/fixtures';
 import AllergenFilterScreen from '../../../src/screens/account/AllergenFilterScreen';
+import { buildUser } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 
 const renderWithMilkExcluded = () =>
   renderScreen(AllergenFilterScreen, {

@@ -16,7 +16,7 @@ const renderWithPermission = status =>
     services: { permissions: { checkPermission: async () => status } },
   });
 
-const toggleSwitch = label => pressControl(label, 'switch');
+const toggleSwitch = label => pressControl('switch', label);
 
 test.each([
   ['Push notifications', 'pushEnabled', false],

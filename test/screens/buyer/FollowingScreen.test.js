@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
+import FollowingScreen from '../../../src/screens/buyer/FollowingScreen';
 import {
   buildListingSummary,
   buildPage,
   buildStore,
 } from '../../fakes/fixtures';
-import FollowingScreen from '../../../src/screens/buyer/FollowingScreen';
+import { fakeApi, renderScreen } from '../../helpers';
 
 const renderFollowing = (stores, offers) => {
   fakeApi.on('GET /following/stores', buildPage(stores));

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
-import { buildPage, buildUser } from '../../fakes/fixtures';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import HomeScreen from '../../../src/screens/buyer/HomeScreen';
+import { buildPage, buildUser } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
+import { pressButton, pressControl } from '../../helpers/interactions';
 
 const renderEmptyHome = async options => {
   fakeApi.on('GET /listings', buildPage());
@@ -14,9 +15,6 @@ const getSentParams = () =>
 
 const waitForParams = expectedParams =>
   waitFor(() => expect(getSentParams().at(-1)).toMatchObject(expectedParams));
-
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 const typeSearch = text =>
   fireEvent.changeText(screen.getByLabelText('Search food or stores'), text);
@@ -32,26 +30,32 @@ test('a category chip filters the list', async () => {
   await waitForParams({ category: 'bakery' });
 });
 
-test('search requests only the final, trimmed text', async () => {
-  await renderEmptyHome();
+describe('search', () => {
+  // Waiting for a result advances the debounce timer.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
 
-  typeSearch('su');
-  typeSearch(' sushi ');
+  test('requests only the final, trimmed text', async () => {
+    await renderEmptyHome();
 
-  await screen.findByText('No match for “sushi”');
-  expect(getSentParams().map(({ query }) => query)).toEqual([
-    undefined,
-    'sushi',
-  ]);
-});
+    typeSearch('su');
+    typeSearch(' sushi ');
 
-test('the search empty state clears the search', async () => {
-  await renderEmptyHome();
-  typeSearch('sushi');
+    await screen.findByText('No match for “sushi”');
+    expect(getSentParams().map(({ query }) => query)).toEqual([
+      undefined,
+      'sushi',
+    ]);
+  });
 
-  fireEvent.press(await screen.findByText('Show all offers'));
+  test('is cleared from its empty state', async () => {
+    await renderEmptyHome();
+    typeSearch('sushi');
 
-  expect(await screen.findByText('Not a crumb nearby')).toBeOnTheScreen();
+    fireEvent.press(await screen.findByText('Show all offers'));
+
+    expect(await screen.findByText('Not a crumb nearby')).toBeOnTheScreen();
+  });
 });
 
 test('the filter empty state clears the filters', async () => {
@@ -72,26 +76,26 @@ test('the empty state names an active allergen filter', async () => {
 describe('filter sheet', () => {
   beforeEach(async () => {
     await renderEmptyHome();
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
   });
 
   test('applies the radius', async () => {
     await pressControl('radio', '10 km');
-    await pressControl('button', 'Show offers');
+    await pressButton('Show offers');
 
     await waitForParams({ radiusKm: 10 });
   });
 
   test('applies collect now', async () => {
     turnOnCollectNow();
-    await pressControl('button', 'Show offers');
+    await pressButton('Show offers');
 
     await waitForParams({ collectNow: true });
   });
 
   test('applies the allergens', async () => {
     await pressControl('checkbox', 'Milk');
-    await pressControl('button', 'Show offers');
+    await pressButton('Show offers');
 
     await waitForParams({ excludedAllergens: 'milk' });
   });
@@ -100,7 +104,7 @@ describe('filter sheet', () => {
     fakeApi.disconnect('PATCH /me');
 
     await pressControl('checkbox', 'Milk');
-    await pressControl('button', 'Show offers');
+    await pressButton('Show offers');
 
     await screen.findByText(/can’t reach Lastloaf/);
     expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
@@ -108,7 +112,7 @@ describe('filter sheet', () => {
 
   test('discards the draft when closed', async () => {
     await pressControl('radio', '10 km');
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Within 3 km of')).toBeOnTheScreen();
   });
@@ -117,7 +121,7 @@ describe('filter sheet', () => {
     turnOnCollectNow();
     await pressControl('checkbox', 'Milk');
 
-    await pressControl('button', 'Reset');
+    await pressButton('Reset');
 
     expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
   });

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { fakeApi, renderApp } from '../../helpers';
+import { api } from '../../../src/api';
+import Price from '../../../src/components/Price';
+import { listingAdded } from '../../../src/redux/cartSlice';
 import {
   buildId,
   buildListing,
@@ -7,9 +9,7 @@ import {
   buildPage,
 } from '../../fakes/fixtures';
 import { getLatestSocket } from '../../fakes/socket';
-import { api } from '../../../src/api';
-import Price from '../../../src/components/Price';
-import { listingAdded } from '../../../src/redux/cartSlice';
+import { fakeApi, renderApp } from '../../helpers';
 
 // Each card renders one Price, and each listing has a distinct price.
 jest.mock('../../../src/components/Price', () => jest.fn(() => null));

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { fakeApi, renderScreen, restartStore } from '../../helpers';
+import { radiusChanged } from '../../../src/redux/locationSlice';
+import HomeScreen from '../../../src/screens/buyer/HomeScreen';
 import {
   buildId,
   buildInstant,
   buildListingSummary,
   buildPage,
 } from '../../fakes/fixtures';
-import { radiusChanged } from '../../../src/redux/locationSlice';
-import HomeScreen from '../../../src/screens/buyer/HomeScreen';
+import { fakeApi, renderScreen, restartStore } from '../../helpers';
 
 const PASTRY_BOX = buildListingSummary();
 const APPLE_PIE = buildListingSummary({ id: buildId(1), title: 'Apple pie' });

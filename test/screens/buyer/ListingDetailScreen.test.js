@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  callEndpoint,
-  createTestStore,
-  fakeApi,
-  renderScreen,
-} from '../../helpers';
+  MAX_CART_LINES,
+  listingAdded,
+  selectCartLines,
+} from '../../../src/redux/cartSlice';
+import ListingDetailScreen from '../../../src/screens/buyer/ListingDetailScreen';
 import {
   POINT,
   buildId,
@@ -16,11 +16,12 @@ import {
   buildUser,
 } from '../../fakes/fixtures';
 import {
-  MAX_CART_LINES,
-  listingAdded,
-  selectCartLines,
-} from '../../../src/redux/cartSlice';
-import ListingDetailScreen from '../../../src/screens/buyer/ListingDetailScreen';
+  callEndpoint,
+  createTestStore,
+  fakeApi,
+  renderScreen,
+} from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const LISTING = buildListing();
 const params = { listingId: LISTING.id };
@@ -37,9 +38,6 @@ const renderListing = async (overrides, options) => {
 
 const buildCartAction = (overrides, quantity = 1) =>
   listingAdded({ listing: buildListing(overrides), quantity });
-
-const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const getCartListingIds = store =>
   selectCartLines(store.getState()).map(line => line.listingId);

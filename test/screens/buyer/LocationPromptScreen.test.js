@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
-import { POINT, buildGeocodeResult, buildPage } from '../../fakes/fixtures';
 import {
   selectNeedsLocationPrompt,
   selectPlace,
 } from '../../../src/redux/locationSlice';
 import ChangeLocationScreen from '../../../src/screens/buyer/ChangeLocationScreen';
 import LocationPromptScreen from '../../../src/screens/buyer/LocationPromptScreen';
+import { POINT, buildGeocodeResult, buildPage } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 
 const SPRINGFIELDS = ['Illinois', 'Missouri'].map((region, index) =>
   buildGeocodeResult({

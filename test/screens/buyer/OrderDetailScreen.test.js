@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { SOCKET_EVENT_ACTIONS } from '../../../src/redux/socketEvents';
@@ -9,6 +9,7 @@ import {
   buildRefund,
 } from '../../fakes/fixtures';
 import { fakeApi, renderScreen } from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const ORDER_ID = buildBuyerOrder().id;
 const CODE_LABEL = 'Pickup code: K, 7, M, 4, X, P';
@@ -22,11 +23,6 @@ const renderOrder = async (fields, { params, ...options } = {}) => {
   await screen.findByText('Get help');
   return context;
 };
-
-const pressButton = name =>
-  act(async () =>
-    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)),
-  );
 
 test('the code is read out character by character', async () => {
   await renderOrder();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
-import { buildId, buildMapStore, buildPage } from '../../fakes/fixtures';
 import StoreMapScreen from '../../../src/screens/buyer/StoreMapScreen';
+import { buildId, buildMapStore, buildPage } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 
 const KITCHEN = buildMapStore({ id: buildId(1), name: 'Kumo Kitchen' });
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fakeApi, renderScreen } from '../../helpers';
+import StoreScreen from '../../../src/screens/buyer/StoreScreen';
 import {
   buildListingSummary,
   buildPage,
   buildStore,
 } from '../../fakes/fixtures';
-import StoreScreen from '../../../src/screens/buyer/StoreScreen';
+import { fakeApi, renderScreen } from '../../helpers';
 
 const renderStore = async ({ offers = [], services, ...overrides } = {}) => {
   const store = buildStore(overrides);

@@ -14,6 +14,7 @@ import {
   renderScreen,
   restartStore,
 } from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const CONFIRM_ROUTE = 'POST /v1/payment_intents/{id}/confirm';
 const SYNC_ROUTE = 'POST /orders/{id}/sync-payment';
@@ -23,11 +24,6 @@ const PAID = { status: 'paid' };
 const DECLINED = { status: 'cancelled', cancelReason: 'paymentFailed' };
 
 const setSyncResult = fields => fakeApi.on(SYNC_ROUTE, buildBuyerOrder(fields));
-
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 
 const openSheet = async (listing = buildListing()) => {
   fakeApi.onDefault('GET /listings/{id}', listing);

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-
 import ListingEditorScreen from '../../../src/screens/operator/ListingEditorScreen';
-import { fakeApi, renderScreen } from '../../helpers';
 import { buildListing, buildOwnStore } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 import { fillFields, pressButton } from '../../helpers/interactions';
 
 const CREATE_ROUTE = 'POST /stores/{id}/listings';
@@ -62,7 +61,7 @@ test('shows the amount left after the fee', async () => {
 
   await fillFields(VALID_FIELDS);
 
-  expect(screen.getByText('You get $4.05 each')).toBeTruthy();
+  expect(screen.getByText('You get $4.05 each')).toBeOnTheScreen();
 });
 
 test('shows the percent saved', async () => {
@@ -70,7 +69,7 @@ test('shows the percent saved', async () => {
 
   await fillFields(VALID_FIELDS);
 
-  expect(screen.getByText('Save 55%')).toBeTruthy();
+  expect(screen.getByText('Save 55%')).toBeOnTheScreen();
 });
 
 test('a store without payouts cannot publish', async () => {
@@ -87,7 +86,7 @@ test('a failed save keeps the input', async () => {
   await pressButton('Publish');
 
   await screen.findByText(/can’t reach Lastloaf/);
-  expect(screen.getByDisplayValue('Rye loaf')).toBeTruthy();
+  expect(screen.getByDisplayValue('Rye loaf')).toBeOnTheScreen();
 });
 
 test('shows a field error from the server', async () => {
@@ -100,7 +99,7 @@ test('shows a field error from the server', async () => {
 
   await pressButton('Publish');
 
-  expect(await screen.findByText(/at least 15 minutes/)).toBeTruthy();
+  expect(await screen.findByText(/at least 15 minutes/)).toBeOnTheScreen();
 });
 
 test('asks before discarding input', async () => {
@@ -109,7 +108,9 @@ test('asks before discarding input', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeTruthy();
+  expect(
+    screen.getByRole('button', { name: 'Keep editing' }),
+  ).toBeOnTheScreen();
 });
 
 test('editing a live listing sends only what changed', async () => {
@@ -151,19 +152,19 @@ describe('after "Save and add another"', () => {
   });
 
   test('the window is kept', () => {
-    expect(screen.getByLabelText(/^Pickup from, 8:00\sPM/)).toBeTruthy();
+    expect(screen.getByLabelText(/^Pickup from, 8:00\sPM/)).toBeOnTheScreen();
   });
 
   test('the discount fills in the price', async () => {
     await fillFields({ 'Original price': '5' });
 
-    expect(screen.getByDisplayValue('2.00')).toBeTruthy();
+    expect(screen.getByDisplayValue('2.00')).toBeOnTheScreen();
   });
 
   test('a typed price overrides the discount', async () => {
     await fillFields({ 'Discounted price': '1', 'Original price': '5' });
 
-    expect(screen.getByLabelText('Discounted price').props.value).toBe('1');
+    expect(screen.getByLabelText('Discounted price')).toHaveDisplayValue('1');
   });
 });
 
@@ -174,7 +175,7 @@ describe('photos', () => {
 
     await addPhoto();
 
-    expect(screen.getByLabelText('Uploading photo 1')).toBeTruthy();
+    expect(screen.getByLabelText('Uploading photo 1')).toBeOnTheScreen();
   });
 
   test('a retried upload is saved with the listing', async () => {

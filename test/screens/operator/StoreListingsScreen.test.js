@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-
 import StoreListingsScreen from '../../../src/screens/operator/StoreListingsScreen';
-import { fakeApi, renderScreen } from '../../helpers';
 import {
   buildId,
   buildListing,
   buildOwnStore,
   buildPage,
 } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 import { pickDateTime, pressButton } from '../../helpers/interactions';
 
 const LIST_ROUTE = 'GET /stores/{id}/listings';
@@ -49,7 +48,7 @@ test('a row shows its status and stock', async () => {
     await screen.findByLabelText(
       'Morning pastry box, Live, $4.99 · 2 of 5 left',
     ),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 test('a suspended store’s active listing is shown as hidden', async () => {
@@ -58,7 +57,7 @@ test('a suspended store’s active listing is shown as hidden', async () => {
     ownStore: buildOwnStore({ status: 'suspended' }),
   });
 
-  expect(await screen.findByText('Hidden')).toBeTruthy();
+  expect(await screen.findByText('Hidden')).toBeOnTheScreen();
 });
 
 test('the header totals today’s sales', async () => {
@@ -67,7 +66,7 @@ test('the header totals today’s sales', async () => {
     listings: [buildListing({ quantityLeft: 2, pickupStart })],
   });
 
-  expect(await screen.findByText('1 today · 3 of 5 sold')).toBeTruthy();
+  expect(await screen.findByText('1 today · 3 of 5 sold')).toBeOnTheScreen();
 });
 
 test.each([
@@ -78,7 +77,7 @@ test.each([
 
   await pressButton(tabName);
 
-  expect(await screen.findByText(title)).toBeTruthy();
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 test.each([
@@ -115,7 +114,7 @@ test.each([
     ownStore: buildOwnStore({ status, hasPayoutAccount }),
   });
 
-  expect(await screen.findByText(title)).toBeTruthy();
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 describe('relisting', () => {
@@ -158,7 +157,7 @@ describe('relisting', () => {
       previous: buildPreviousItems(1, { allergens: ['milk'] }),
     });
 
-    expect(await screen.findByText(/Contains milk/i)).toBeTruthy();
+    expect(await screen.findByText(/Contains milk/i)).toBeOnTheScreen();
   });
 
   test('the window can be changed', async () => {

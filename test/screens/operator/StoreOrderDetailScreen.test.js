@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import StoreOrderDetailScreen from '../../../src/screens/operator/StoreOrderDetailScreen';
 import {
   buildOrder,
@@ -6,6 +6,7 @@ import {
   buildStoreOrder,
 } from '../../fakes/fixtures';
 import { fakeApi, renderScreen } from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const ORDER_ROUTE = 'GET /stores/{id}/orders/{orderId}';
 const MISSING_ROUTE = 'POST /orders/{id}/missing-items';
@@ -21,12 +22,9 @@ const renderOrder = async (overrides = {}) => {
   return context;
 };
 
-const pressButton = name =>
-  fireEvent.press(screen.getByRole('button', { name }));
-
-const selectMissingUnit = () => {
-  pressButton(/Item missing/);
-  pressButton('Increase Morning pastry box');
+const selectMissingUnit = async () => {
+  await pressButton(/Item missing/);
+  await pressButton('Increase Morning pastry box');
 };
 
 test('shows the fee and the net amount', async () => {
@@ -39,7 +37,7 @@ test('shows the fee and the net amount', async () => {
 test('Get help opens a thread about the order', async () => {
   const { navigationRef } = await renderOrder();
 
-  pressButton(/Get help/);
+  await pressButton(/Get help/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'SupportThread',
@@ -56,9 +54,9 @@ test('a collected order has no Item missing action', async () => {
 test('Item missing refunds the selected quantity', async () => {
   fakeApi.on(MISSING_ROUTE, buildOrder({ status: 'confirmed' }));
   await renderOrder();
-  selectMissingUnit();
+  await selectMissingUnit();
 
-  pressButton('Refund $4.99');
+  await pressButton('Refund $4.99');
 
   await screen.findByText('Refund of $4.99 sent');
   expect(fakeApi.getRequests(MISSING_ROUTE)[0].body.items).toEqual([
@@ -69,7 +67,7 @@ test('Item missing refunds the selected quantity', async () => {
 test('selecting the last unit warns that the order will close', async () => {
   await renderOrder({ items: [buildOrderItem({ refundedQuantity: 1 })] });
 
-  selectMissingUnit();
+  await selectMissingUnit();
 
   expect(screen.getByText(/whole order will be refunded/)).toBeOnTheScreen();
 });
@@ -77,13 +75,13 @@ test('selecting the last unit warns that the order will close', async () => {
 test('a refund whose response was lost cannot be repeated', async () => {
   fakeApi.timeOut(MISSING_ROUTE);
   await renderOrder();
-  selectMissingUnit();
+  await selectMissingUnit();
   fakeApi.on(ORDER_ROUTE, {
     ...order,
     items: [buildOrderItem({ refundedQuantity: 1 })],
   });
 
-  pressButton('Refund $4.99');
+  await pressButton('Refund $4.99');
 
   expect(
     await screen.findByRole('button', { name: 'Refund $0.00' }),

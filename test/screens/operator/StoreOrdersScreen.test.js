@@ -7,6 +7,7 @@ import {
   buildStoreOrder,
 } from '../../fakes/fixtures';
 import { fakeApi, renderScreen, restartStore } from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const LIST_ROUTE = 'GET /stores/{id}/orders';
 const order = buildStoreOrder();
@@ -20,11 +21,6 @@ const renderOrders = (orders = [order]) => {
     ready: 3,
   });
   return renderScreen(StoreOrdersScreen, { mode: 'operator' });
-};
-
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 };
 
 const acceptBatch = async (name, dialogTitle) => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import VerifyPickupScreen from '../../../src/screens/operator/VerifyPickupScreen';
 import { buildId, buildOrderItem, buildStoreOrder } from '../../fakes/fixtures';
 import { changeAppState, fakeApi, renderScreen } from '../../helpers';
+import { pressButton } from '../../helpers/interactions';
 
 const VERIFY_ROUTE = 'POST /stores/{id}/verify-pickup';
 const SUCCESS_TITLE = 'Order 1042 collected';
@@ -23,10 +24,6 @@ const renderWithPermission = (checkedStatus, requestedStatus) =>
     },
   });
 
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 const getCodeField = () => screen.getByLabelText('Pickup code');
 const getScanner = () =>
   screen.getByTestId('code-scanner', { includeHiddenElements: true });

@@ -1,14 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
+import { screen } from '@testing-library/react-native';
 import ScheduleEditorScreen from '../../../src/screens/operator/ScheduleEditorScreen';
 import SchedulesScreen from '../../../src/screens/operator/SchedulesScreen';
-import { fakeApi, renderScreen } from '../../helpers';
 import {
   buildListing,
   buildOwnStore,
   buildPage,
   buildSchedule,
 } from '../../fakes/fixtures';
+import { fakeApi, renderScreen } from '../../helpers';
 import {
   pickDateTime,
   pressButton,
@@ -33,8 +32,7 @@ test('a schedule that is due today can be skipped', async () => {
     buildSchedule({ nextPublishAt: new Date().toISOString() }),
   );
 
-  const toggle = await screen.findByLabelText('Skip today');
-  await act(async () => fireEvent.press(toggle));
+  await pressControl('switch', 'Skip today');
 
   expect(fakeApi.getRequests(UPDATE_ROUTE)[0].body).toEqual({
     isSkippedToday: true,
@@ -44,7 +42,9 @@ test('a schedule that is due today can be skipped', async () => {
 test('a schedule with no next publication says why', async () => {
   await renderSchedules(buildSchedule({ nextPublishAt: null }));
 
-  expect(await screen.findByText(/Stopped by .* use-by date/)).toBeTruthy();
+  expect(
+    await screen.findByText(/Stopped by .* use-by date/),
+  ).toBeOnTheScreen();
 });
 
 test('a closed store can reopen', async () => {
@@ -69,7 +69,7 @@ test('a schedule is deleted after confirmation', async () => {
   await pressButton('Delete schedule');
   await pressButton('Delete');
 
-  expect(await screen.findByText('Schedule deleted')).toBeTruthy();
+  expect(await screen.findByText('Schedule deleted')).toBeOnTheScreen();
 });
 
 describe('a new schedule', () => {
@@ -85,7 +85,7 @@ describe('a new schedule', () => {
   });
 
   test('takes its window and quantity from the listing', async () => {
-    await pressControl(/Tue/, 'checkbox');
+    await pressControl('checkbox', /Tue/);
     await pressButton('Save schedule');
 
     expect(fakeApi.getRequests(CREATE_ROUTE)[0].body).toEqual({
@@ -101,12 +101,12 @@ describe('a new schedule', () => {
   test('needs a weekday', async () => {
     await pressButton('Save schedule');
 
-    expect(screen.getByText('Choose at least one day.')).toBeTruthy();
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 
   test('must publish 15 minutes before pickup', async () => {
     await pickDateTime('Goes live at', '2099-01-02T01:20:00Z');
 
-    expect(screen.getByText(/^Publish at least 15 minutes/)).toBeTruthy();
+    expect(screen.getByText(/^Publish at least 15 minutes/)).toBeOnTheScreen();
   });
 });

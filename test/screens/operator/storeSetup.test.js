@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import StoreSettingsScreen from '../../../src/screens/operator/StoreSettingsScreen';
 import StoreSetupScreen from '../../../src/screens/operator/StoreSetupScreen';
-import { changeAppState, fakeApi, renderScreen } from '../../helpers';
 import {
   POINT,
   buildGeocodeResult,
   buildOwnStore,
   buildPage,
 } from '../../fakes/fixtures';
+import { changeAppState, fakeApi, renderScreen } from '../../helpers';
 import {
   fillFields,
   pickDateTime,
@@ -62,7 +61,7 @@ describe('store details', () => {
       Phone: '415 555 0123',
       Address: '1420 Haight Street, 94117',
     });
-    await pressControl(/Bakery/, 'radio');
+    await pressControl('radio', /Bakery/);
     await pressButton('Find on the map');
     await screen.findByText(/This is your area/);
   });
@@ -70,7 +69,7 @@ describe('store details', () => {
   test('an unconfirmed pin blocks the submission', async () => {
     await pressButton('Continue to payouts');
 
-    expect(screen.getByText(/^Confirm the pin/)).toBeTruthy();
+    expect(screen.getByText(/^Confirm the pin/)).toBeOnTheScreen();
     expect(getBodies('POST /stores')).toEqual([]);
   });
 
@@ -89,7 +88,7 @@ describe('store details', () => {
   });
 
   test('the pin determines the currency', async () => {
-    expect(await screen.findByText('United States · USD')).toBeTruthy();
+    expect(await screen.findByText('United States · USD')).toBeOnTheScreen();
   });
 
   test('the country can be corrected', async () => {
@@ -97,7 +96,7 @@ describe('store details', () => {
 
     await pressButton(/Country/);
     await fillFields({ Search: 'espana' });
-    await pressControl(/España/, 'radio');
+    await pressControl('radio', /España/);
     await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([
@@ -110,7 +109,7 @@ describe('store details', () => {
     await screen.findByText('United States · USD');
 
     await pressButton(/Time zone/);
-    await pressControl(/New York/, 'radio');
+    await pressControl('radio', /New York/);
     await pressButton('Continue to payouts');
 
     expect(getBodies('POST /stores')).toMatchObject([
@@ -146,7 +145,9 @@ describe('payouts', () => {
   test('unfinished onboarding leaves the store closed', async () => {
     await renderPayouts({ hasPayoutAccount: true });
 
-    expect(await screen.findByText('Payouts aren’t ready yet')).toBeTruthy();
+    expect(
+      await screen.findByText('Payouts aren’t ready yet'),
+    ).toBeOnTheScreen();
   });
 
   test('the return link opens a store whose payouts are ready', async () => {
@@ -155,7 +156,7 @@ describe('payouts', () => {
 
     await act(async () => services.linking.emitUrl('lastloaf://payout-return'));
 
-    expect(await screen.findByText('Fog & Flour is open')).toBeTruthy();
+    expect(await screen.findByText('Fog & Flour is open')).toBeOnTheScreen();
   });
 
   test('resuming the app checks the payouts again', async () => {
@@ -204,7 +205,7 @@ describe('settings', () => {
     await fillFields({ Address: '5 rue Serpenoise, Metz' });
     await pressButton('Save changes');
 
-    expect(screen.getByText(/^Find this address on the map/)).toBeTruthy();
+    expect(screen.getByText(/^Find this address on the map/)).toBeOnTheScreen();
     expect(getBodies(UPDATE_ROUTE)).toEqual([]);
   });
 

@@ -87,9 +87,11 @@ test('the pickup code survives an offline restart', async ({
 }) => {
   const order = await api.createPaidOrder(listing);
   const page = await openOrder(order);
-  await page.waitForFunction(
-    code => JSON.stringify(localStorage).includes(code),
-    order.pickupCode,
+  // The Orders tab needs the list, whose response can follow the order's.
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some(value =>
+      /buyerOrderLists\W+active/.test(value),
+    ),
   );
 
   await blockApi(page);

@@ -93,11 +93,13 @@ test('a slow call offers a retry that pays the same order', async ({
   buyer,
   page,
 }) => {
-  test.slow();
-  // The first request gets no response, so the app's own timeout ends it.
-  await page.route(CONFIRMATION_URL, () => {}, { times: 1 });
+  const routePromise = new Promise(resolve => {
+    page.route(CONFIRMATION_URL, resolve, { times: 1 });
+  });
+
   await payByCard(page, CARDS.success);
   await expect(page.getByRole('button', { name: 'Paying…' })).toBeDisabled();
+  await (await routePromise).abort('timedout');
 
   await page.getByRole('button', { name: 'Retry payment' }).click();
 

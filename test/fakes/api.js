@@ -20,6 +20,7 @@ const handleRequest = config => {
     path: config.url,
     params: config.params,
     headers: config.headers,
+    timeout: config.timeout,
     body: isJsonRequest(config) ? JSON.parse(config.data) : config.data,
     reportUploadProgress: progress => config.onUploadProgress({ progress }),
   };

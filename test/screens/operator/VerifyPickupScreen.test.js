@@ -77,7 +77,9 @@ describe('typing', () => {
 });
 
 describe('scanning', () => {
-  afterEach(() => jest.restoreAllMocks());
+  // The delay before a code counts as scanned again must not pass by itself.
+  beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.now()));
+  afterEach(() => Date.now.mockRestore());
 
   test('shows the quantity to hand over, without refunded units', async () => {
     fakeApi.on(VERIFY_ROUTE, {
@@ -108,7 +110,7 @@ describe('scanning', () => {
     await scanCode('K7M4XP');
     await screen.findByText(/can’t reach Lastloaf/);
     fakeApi.on(VERIFY_ROUTE, order);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3000);
+    Date.now.mockReturnValue(Date.now() + 3000);
 
     await scanCode('K7M4XP');
 

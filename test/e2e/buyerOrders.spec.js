@@ -2,8 +2,6 @@ import { blockApi, expect, test as baseTest } from './support';
 import { getPickupCode } from './support/checkout';
 
 const test = baseTest.extend({
-  listing: async ({ api }, provide) =>
-    provide(await api.createListing(await api.createStore())),
   openOrder: ({ openApp }, provide) =>
     provide((order, options) =>
       openApp(order.buyer, { link: `orders/${order.id}`, ...options }),

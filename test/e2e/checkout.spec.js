@@ -9,8 +9,6 @@ import {
 const CONFIRMATION_URL = '**/v1/payment_intents/*/confirm';
 
 const test = baseTest.extend({
-  listing: async ({ api }, provide) =>
-    provide(await api.createListing(await api.createStore())),
   buyer: async ({ api }, provide) => provide(await api.createBuyer()),
   // The page shows the payment sheet for one unit of `listing`.
   page: async ({ buyer, listing, openApp }, provide) => {

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { openListingsTab } from './support/inventory';
+import { openListingsTab } from './support/storeListings';
 
 /** Returns a time zone in which it is now between 12:00 and 13:00. */
 const getMiddayTimeZone = () => {

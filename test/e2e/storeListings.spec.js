@@ -5,7 +5,7 @@ import {
   getListingRow,
   openListingEditor,
   openListingsTab,
-} from './support/inventory';
+} from './support/storeListings';
 
 const TITLE = 'Morning pastry box';
 const PREVIOUS_TITLES = ['Bagels', 'Baguette', 'Buns', 'Pie', 'Rye', 'Scones'];

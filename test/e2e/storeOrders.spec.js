@@ -26,7 +26,7 @@ test('a paid order appears without a refresh', async ({ api, openApp }) => {
 });
 
 test.describe('a buyer cancels while the store’s socket is down', () => {
-  const cancelUnnoticed = async (api, openApp) => {
+  const cancelWhileDisconnected = async (api, openApp) => {
     const store = await api.createStore();
     const page = await openApp(store.operator);
     await expect(page.getByText('All caught up')).toBeVisible();
@@ -41,7 +41,7 @@ test.describe('a buyer cancels while the store’s socket is down', () => {
   };
 
   test('a stale Confirm shows the current status', async ({ api, openApp }) => {
-    const { order, page } = await cancelUnnoticed(api, openApp);
+    const { order, page } = await cancelWhileDisconnected(api, openApp);
 
     await confirmOrder(page, order);
 
@@ -51,7 +51,7 @@ test.describe('a buyer cancels while the store’s socket is down', () => {
   });
 
   test('the list refetches on reconnect', async ({ api, openApp }) => {
-    const { page, unblockSocket } = await cancelUnnoticed(api, openApp);
+    const { page, unblockSocket } = await cancelWhileDisconnected(api, openApp);
 
     unblockSocket();
 

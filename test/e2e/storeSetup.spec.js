@@ -13,7 +13,7 @@ import {
   fillFields,
   getListingRow,
   openListingsTab,
-} from './support/inventory';
+} from './support/storeListings';
 
 const fillStoreDetails = async page => {
   await fillFields(page, {

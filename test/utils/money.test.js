@@ -2,6 +2,7 @@ import {
   formatMoney,
   formatPriceInput,
   getCurrencySymbol,
+  getNetCents,
   getPercentSaved,
   parsePrice,
 } from '../../src/utils/money';
@@ -76,3 +77,11 @@ test.each([
     expect(getPercentSaved(original, price)).toBe(expected);
   },
 );
+
+test.each([
+  [499, 10, 449],
+  [495, 10, 445],
+  [1500, 4.1, 1438],
+])('%i less a fee of %d percent nets %i', (cents, feePercent, expected) => {
+  expect(getNetCents(cents, feePercent)).toBe(expected);
+});

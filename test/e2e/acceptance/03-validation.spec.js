@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { fillFields, openListingEditor } from '../support/inventory';
+import { fillFields, openListingEditor } from '../support/storeListings';
 
 test('Validation', async ({ api, openApp }) => {
   const store = await api.createStore();

@@ -33,6 +33,10 @@ export const test = baseTest.extend({
   api: ({ request, stack, origin }, provide) =>
     provide(new TestApi(request, stack, origin)),
 
+  /** An active listing of a new store at `origin`. */
+  listing: async ({ api }, provide) =>
+    provide(await api.createListing(await api.createStore())),
+
   inbox: ({ request, stack }, provide) =>
     provide(new Inbox(request, stack.urls.mailInbox)),
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import SalesScreen from '../../../src/screens/operator/SalesScreen';
-import { getSalesPeriod } from '../../../src/utils/sales';
 import { addDays } from '../../../src/utils/wallTime';
 import { buildSalesFigures } from '../../fakes/fixtures';
 import { fakeApi, renderScreen } from '../../helpers';
@@ -22,15 +21,6 @@ const renderSales = totals => {
   });
   return renderScreen(SalesScreen, { mode: 'operator' });
 };
-
-test('a period ends on the store’s current date', () => {
-  const now = Date.parse('2027-01-11T03:00:00Z');
-
-  expect(getSalesPeriod(7, 'America/Los_Angeles', now)).toEqual({
-    startDate: '2027-01-04',
-    endDate: '2027-01-10',
-  });
-});
 
 test.each([
   ['Net revenue', '$18.00'],

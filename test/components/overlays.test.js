@@ -20,8 +20,7 @@ const runTrigger = async onPress => {
 const renderOpenSheet = () =>
   renderComponent(<BottomSheet isVisible title="Filters" />);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 test.each([
   ['Confirm', true],

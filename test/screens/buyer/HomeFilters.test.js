@@ -4,6 +4,9 @@ import { buildPage, buildUser } from '../../fakes/fixtures';
 import { fakeApi, renderScreen } from '../../helpers';
 import { pressButton, pressControl } from '../../helpers/interactions';
 
+// Waiting for a result advances the search's debounce timer.
+jest.useFakeTimers();
+
 const renderEmptyHome = async options => {
   fakeApi.on('GET /listings', buildPage());
   await renderScreen(HomeScreen, options);
@@ -31,10 +34,6 @@ test('a category chip filters the list', async () => {
 });
 
 describe('search', () => {
-  // Waiting for a result advances the debounce timer.
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('requests only the final, trimmed text', async () => {
     await renderEmptyHome();
 

@@ -2,18 +2,17 @@
 
 from contextlib import ExitStack
 from queue import Empty, Queue
-from threading import Thread
 from uuid import uuid4
 
 import pytest
 import socketio
-from werkzeug.serving import make_server
 
 from lastloaf.accounts.tokens import create_token
 from lastloaf.database import db
 from lastloaf.gateways.push import PushMessage
 from lastloaf.notifications.events import emit_store_update
 from tests.accounts.factories import create_user
+from tests.servers import serve_app
 
 EVENT_TIMEOUT_SECONDS = 15
 SUBSCRIPTION_PROBE_COUNT = 100
@@ -37,10 +36,8 @@ class RecordingClient(socketio.Client):
 
 @pytest.fixture(scope="module")
 def server_url(app):
-    server = make_server("127.0.0.1", 0, app, threaded=True)
-    Thread(target=server.serve_forever, daemon=True).start()
-    yield f"http://127.0.0.1:{server.port}"
-    server.shutdown()
+    with serve_app(app) as url:
+        yield url
 
 
 @pytest.fixture
@@ -73,9 +70,10 @@ def wait_until_subscribed(socket, user):
     for _ in range(SUBSCRIPTION_PROBE_COUNT):
         publish_store_update(user)
         try:
-            return socket.receive_event(EVENT_TIMEOUT_SECONDS / SUBSCRIPTION_PROBE_COUNT)
+            socket.receive_event(EVENT_TIMEOUT_SECONDS / SUBSCRIPTION_PROBE_COUNT)
         except Empty:
             continue
+        return
     raise TimeoutError(f"no event arrived in {EVENT_TIMEOUT_SECONDS} seconds")
 
 

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -15,9 +14,10 @@ from tests.accounts.helpers import (
     request_email_link,
     sign_in_by_email_link,
 )
-from tests.database_helpers import list_tables_containing
+from tests.concurrency import run_concurrently
 from tests.emails.helpers import get_last_email
 from tests.outages import simulate_broker_outage, simulate_smtp_failure
+from tests.table_search import list_tables_containing
 
 
 def test_link_for_an_unknown_address_creates_an_account(client):
@@ -136,15 +136,9 @@ def test_page_passes_the_escaped_code_to_the_app(client):
     assert 'href="lastloaf://sign-in?code=a%22b"' in page.text
 
 
-def test_concurrent_redemptions_sign_in_once(app):
-    verifier = request_email_link(app.test_client())
-    body = {"code": get_emailed_code(), "verifier": verifier}
+def test_concurrent_redemptions_sign_in_once(client):
+    verifier = request_email_link(client)
 
-    def post_redemption(index):
-        with app.app_context():
-            return app.test_client().post("/auth/email-link/redeem", json=body).status_code
+    statuses = run_concurrently(lambda _: redeem_email_link(client, verifier).status_code, range(4))
 
-    with ThreadPoolExecutor(4) as executor:
-        statuses = sorted(executor.map(post_redemption, range(4)))
-
-    assert statuses == [200, 401, 401, 401]
+    assert sorted(statuses) == [200, 401, 401, 401]

@@ -6,12 +6,13 @@ import pytest
 from lastloaf.accounts import passwords
 from tests.accounts.factories import build_auth_headers, create_user
 from tests.accounts.helpers import build_session_headers, sign_in_by_email_link
+from tests.responses import get_error
 
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
 
 
-def register(client, **overrides):
+def register_user(client, **overrides):
     body = {"email": "ada@example.com", "password": PASSWORD, "displayName": "Ada"}
     return client.post("/auth/register", json=body | overrides)
 
@@ -25,7 +26,7 @@ def change_password(client, headers, **overrides):
 
 
 def test_registration_signs_in_a_buyer(client):
-    headers = build_session_headers(register(client))
+    headers = build_session_headers(register_user(client))
 
     assert client.get("/me", headers=headers).json["roles"] == ["buyer"]
 
@@ -33,9 +34,9 @@ def test_registration_signs_in_a_buyer(client):
 def test_registration_refuses_a_taken_email_in_another_case(client):
     create_user(email="ada@example.com")
 
-    response = register(client, email="ADA@example.com")
+    response = register_user(client, email="ADA@example.com")
 
-    assert (response.status_code, response.json["code"]) == (409, "emailTaken")
+    assert get_error(response) == (409, "emailTaken")
 
 
 @pytest.mark.parametrize(
@@ -54,7 +55,7 @@ def test_registration_refuses_a_taken_email_in_another_case(client):
     ],
 )
 def test_registration_names_the_invalid_field(client, field, value, expected_code):
-    assert register(client, **{field: value}).json["fields"] == {field: expected_code}
+    assert register_user(client, **{field: value}).json["fields"] == {field: expected_code}
 
 
 def test_login_ignores_the_case_and_padding_of_the_email(client):
@@ -72,7 +73,7 @@ def test_login_accepts_either_encoding_of_an_accented_password(client):
 def test_login_refuses_an_incorrect_password(client):
     response = log_in(client, create_user(password=PASSWORD).email, "incorrect")
 
-    assert (response.status_code, response.json["code"]) == (401, "invalidCredentials")
+    assert get_error(response) == (401, "invalidCredentials")
 
 
 def test_login_response_does_not_reveal_an_account(client):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import get_error
+
 
 def test_unknown_path_has_the_error_format(client) -> None:
     assert client.get("/unknown").json["code"] == "notFound"
@@ -23,7 +25,7 @@ def test_invalid_field_has_a_field_code(client, query_string: dict, expected_cod
 def test_malformed_json_has_the_error_format(client) -> None:
     response = client.post("/auth/login", data="{", content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (400, "malformedJson")
+    assert get_error(response) == (400, "malformedJson")
 
 
 def test_oversized_body_names_the_limit(client) -> None:

@@ -1,7 +1,6 @@
 """One user of each kind, and one of each resource that a route can name."""
 
 from dataclasses import dataclass
-from datetime import time
 from enum import StrEnum, auto
 
 from lastloaf.accounts.models import User
@@ -10,7 +9,6 @@ from lastloaf.listings.models import Listing
 from lastloaf.notifications.models import Notification
 from lastloaf.orders.models import Order
 from lastloaf.privacy.deletion import delete_account
-from lastloaf.schedules.editing import create_schedule
 from lastloaf.schedules.models import Schedule
 from lastloaf.stores.models import Store
 from lastloaf.support.models import SupportThread
@@ -19,6 +17,7 @@ from tests.accounts.factories import create_agent, create_user
 from tests.listings.factories import create_listing_with_photo
 from tests.notifications.factories import create_notification
 from tests.orders.factories import create_paid_order
+from tests.schedules.factories import create_schedule
 from tests.stores.factories import create_store
 
 
@@ -77,15 +76,7 @@ def create_marketplace() -> Marketplace:
         store=store,
         other_store=other_store,
         listing=listing,
-        schedule=create_schedule(
-            store,
-            listing.id,
-            weekdays=[1],
-            publish_time=time(9),
-            pickup_start_time=time(17),
-            pickup_end_time=time(18),
-            quantity=1,
-        ),
+        schedule=create_schedule(listing),
         order=order,
         thread=start_thread(order.buyer, "Where is the entrance?", order.id),
         notification=create_notification(order.buyer),

@@ -11,8 +11,9 @@ from werkzeug.test import TestResponse
 from lastloaf.config import SERVER_DIRECTORY
 from lastloaf.database import get_current_time
 from tests.contract.marketplace import Actor, Marketplace
-from tests.listings.helpers import build_image_bytes, format_time_in
-from tests.stores.factories import SAN_FRANCISCO
+from tests.listings.helpers import build_image_bytes, build_listing_body, format_time_in
+from tests.schedules.factories import SCHEDULE_BODY
+from tests.stores.factories import SAN_FRANCISCO, STORE_BODY
 
 OPENAPI = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 IDEMPOTENCY_HEADERS = {"Idempotency-Key": "key"}
@@ -103,35 +104,12 @@ def build_bodies(marketplace: Marketplace) -> dict[str, dict[str, Any]]:
         "redeemEmailLink": {"code": "code", "verifier": "verifier"},
         "updateProfile": {"language": "es"},
         "changePassword": {"password": "correct horse"},
-        "createStore": {
-            "name": "Second Bakery",
-            "type": "bakery",
-            "address": "1500 Haight Street",
-            "point": SAN_FRANCISCO,
-            "phone": "+1 415 555 0132",
-            "defaultPickupStart": "17:00",
-            "defaultPickupEnd": "19:00",
-        },
+        "createStore": STORE_BODY,
         "updateStore": {"name": "Renamed Bakery"},
-        "createListing": {
-            "title": "Rye loaf",
-            "category": "bakery",
-            "originalPriceCents": 1000,
-            "priceCents": 400,
-            "quantityTotal": 5,
-            "status": "active",
-            **window,
-        },
+        "createListing": build_listing_body(),
         "updateListing": {"title": "Rye loaf"},
         "relistListings": {"items": lines, **window},
-        "createSchedule": {
-            "listingId": listing_id,
-            "weekdays": [2],
-            "publishTime": "09:00",
-            "pickupStartTime": "17:00",
-            "pickupEndTime": "18:00",
-            "quantity": 1,
-        },
+        "createSchedule": SCHEDULE_BODY | {"listingId": listing_id},
         "updateSchedule": {"quantity": 2},
         "createOrder": {"items": lines, "expectedTotalCents": marketplace.listing.price_cents},
         "rejectOrder": {"reason": "Closed early"},

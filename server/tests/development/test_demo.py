@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -9,7 +8,6 @@ from time_machine import TimeMachineFixture
 from dev.demo import history, seed
 from dev.demo.data import STORES
 from dev.demo.seed import seed_demo
-from lastloaf.config import Config
 from lastloaf.database import db, get_current_time
 from lastloaf.listings.models import Listing
 from lastloaf.listings.queries import build_on_sale_condition
@@ -19,10 +17,7 @@ FEATURED_STORE = next(store for store in STORES if "previousListings" in store)
 
 
 @pytest.fixture(autouse=True)
-def small_demo(
-    app: Flask, config: Config, sandbox_url: str, monkeypatch: pytest.MonkeyPatch
-) -> None:
-    monkeypatch.setitem(app.extensions, "config", replace(config, payment_api_url=sandbox_url))
+def reduce_demo_size(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setattr(seed, "STORES", [FEATURED_STORE])
     monkeypatch.setattr(history, "FEATURED_DAY_COUNT", 3)
 

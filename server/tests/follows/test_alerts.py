@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -13,6 +12,7 @@ from lastloaf.listings.models import ListingStatus
 from lastloaf.listings.signals import AnnouncementReason
 from lastloaf.notifications.models import Notification
 from tests.accounts.factories import build_auth_headers
+from tests.concurrency import run_concurrently
 from tests.follows.factories import create_follower
 from tests.listings.factories import create_listing
 from tests.stores.factories import create_store
@@ -152,7 +152,6 @@ def test_concurrent_fan_outs_alert_each_follower_once(store):
     followers = [create_follower(store) for _ in range(5)]
     alert_ids = [str(add_unqueued_alert(create_listing(store)).id) for _ in range(4)]
 
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(send_offer_alert, alert_ids))
+    run_concurrently(send_offer_alert, alert_ids)
 
     assert [len(list_alerts(follower)) for follower in followers] == [1] * 5

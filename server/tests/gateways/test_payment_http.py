@@ -8,7 +8,7 @@ from flask import Flask, request
 from dev.live_stack.processes import HOST, find_free_port
 from lastloaf.gateways.payment import PaymentProcessorUnavailableError, PaymentRequestRejectedError
 from lastloaf.gateways.payment_stripe_http import StripeHttpClient
-from tests.sandbox_fixtures import serve_app
+from tests.servers import serve_app
 
 SUCCESS = ({"id": "pi_1"}, 200)
 

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from io import BytesIO
+from typing import Any
 
 from PIL import Image
 
@@ -12,8 +13,8 @@ def format_time_in(**duration):
     return (get_current_time() + timedelta(**duration)).isoformat()
 
 
-def post_listing(client, store, **overrides):
-    body = {
+def build_listing_body() -> dict[str, Any]:
+    return {
         "title": "Sourdough loaf",
         "category": "bakery",
         "originalPriceCents": 1000,
@@ -23,8 +24,13 @@ def post_listing(client, store, **overrides):
         "pickupEnd": format_time_in(hours=3),
         "status": "active",
     }
+
+
+def post_listing(client, store, **overrides):
     headers = build_auth_headers(store.owner)
-    return client.post(f"/stores/{store.id}/listings", json=body | overrides, headers=headers)
+    return client.post(
+        f"/stores/{store.id}/listings", json=build_listing_body() | overrides, headers=headers
+    )
 
 
 def patch_listing(client, listing, **changes):
@@ -38,10 +44,6 @@ def get_as_buyer(client, path, **query):
 
 def get_nearby(client, **query):
     return get_as_buyer(client, "/listings", **SAN_FRANCISCO | {"radiusKm": 25} | query)
-
-
-def list_values(response, key):
-    return [item[key] for item in response.json["items"]]
 
 
 def build_image_bytes(image_format="JPEG", image=None, **options):

@@ -4,7 +4,8 @@ from lastloaf.listings.models import ListingStatus
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
-from tests.listings.helpers import get_as_buyer, list_values
+from tests.listings.helpers import get_as_buyer
+from tests.responses import list_values
 from tests.stores.factories import SAN_FRANCISCO, create_store
 
 ONE_KM_NORTH = {"lat": SAN_FRANCISCO["lat"] + 0.009, "lng": SAN_FRANCISCO["lng"]}

@@ -4,13 +4,14 @@ import pytest
 
 from lastloaf.stores.models import StoreStatus
 from tests.listings.helpers import post_listing
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 WINDOW = {"pickupStart": "2027-06-01T17:00:00Z", "pickupEnd": "2027-06-01T19:00:00Z"}
 
 
 @pytest.fixture(autouse=True)
-def _freeze_time(time_machine):
+def freeze_time(time_machine):
     time_machine.move_to(datetime(2027, 6, 1, 12, tzinfo=UTC), tick=False)
 
 
@@ -86,7 +87,7 @@ def test_listing_at_the_edge_of_a_rule_is_accepted(client, overrides):
 def test_inactive_store_cannot_publish(client, store_status):
     response = post_listing(client, create_store(status=store_status))
 
-    assert (response.status_code, response.json["code"]) == (409, "storeNotActive")
+    assert get_error(response) == (409, "storeNotActive")
 
 
 def test_store_without_payouts_can_save_a_draft(client):

@@ -7,7 +7,8 @@ from lastloaf.listings.models import ListingStatus
 from lastloaf.listings.signals import allergens_added
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
-from tests.listings.helpers import format_time_in, get_as_buyer, list_values, patch_listing
+from tests.listings.helpers import format_time_in, get_as_buyer, patch_listing
+from tests.responses import get_error, list_values
 from tests.stores.factories import create_store
 
 SOLD_OUT = {"status": ListingStatus.SOLD_OUT, "quantity_left": 0}
@@ -79,7 +80,7 @@ def test_refused_edit_changes_nothing(client):
 def test_forbidden_status_change_is_a_conflict(client, status, requested_status):
     response = patch_listing(client, create_listing(status=status), status=requested_status)
 
-    assert (response.status_code, response.json["code"]) == (409, "invalidListingStatus")
+    assert get_error(response) == (409, "invalidListingStatus")
 
 
 @pytest.mark.parametrize(

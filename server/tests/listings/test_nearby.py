@@ -12,7 +12,8 @@ from lastloaf.listings.schemas import ListingSummarySchema
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
-from tests.listings.helpers import get_as_buyer, get_nearby, list_values, patch_listing
+from tests.listings.helpers import get_as_buyer, get_nearby, patch_listing
+from tests.responses import list_values
 from tests.stores.factories import SAN_FRANCISCO, create_store
 
 

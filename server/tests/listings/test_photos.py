@@ -8,6 +8,7 @@ from lastloaf.listings.erasure import erase_catalog
 from lastloaf.listings.photos import delete_expired_photos
 from tests.accounts.factories import build_auth_headers, create_user
 from tests.listings.helpers import build_image_bytes, get_as_buyer, post_listing, upload_photo
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 
@@ -43,7 +44,7 @@ def test_photo_is_cached_as_immutable(client, photo_url):
 def test_invalid_upload_is_refused(client, store, content, expected_error):
     response = upload_photo(client, store.owner, content)
 
-    assert (response.status_code, response.json["code"]) == expected_error
+    assert get_error(response) == expected_error
 
 
 def test_upload_may_exceed_the_json_body_limit(client, store):

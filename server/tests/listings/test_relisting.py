@@ -7,14 +7,15 @@ from lastloaf.listings.models import ExpiryType, ListingStatus
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
-from tests.listings.helpers import get_nearby, list_values
+from tests.listings.helpers import get_nearby
+from tests.responses import list_values
 from tests.stores.factories import create_store
 
 WINDOW = {"pickupStart": "2027-03-28T16:00:00Z", "pickupEnd": "2027-03-28T17:00:00Z"}
 
 
 @pytest.fixture(autouse=True)
-def _freeze_time(time_machine):
+def freeze_time(time_machine):
     time_machine.move_to(datetime(2027, 3, 28, 12, tzinfo=UTC), tick=False)
 
 
@@ -33,7 +34,7 @@ def get_suggestions(client, store):
     return client.get(f"/stores/{store.id}/relist-suggestions", headers=headers)
 
 
-def relist(client, store, listings, **overrides):
+def post_relist(client, store, listings, **overrides):
     items = [{"listingId": str(listing.id), "quantity": 3} for listing in listings]
     body = {"items": items} | WINDOW | overrides
     headers = build_auth_headers(store.owner)
@@ -68,24 +69,26 @@ def test_suggested_window_follows_daylight_saving(client, store):
 def test_relisting_copies_the_listing_into_the_window(client, store):
     source = create_expired_listing(store, allergens=["gluten"], quantity_left=0)
 
-    listing = relist(client, store, [source]).json["items"][0]
+    listing = post_relist(client, store, [source]).json["items"][0]
 
     expected_values = {"status": "active", "quantityLeft": 3, "allergens": ["gluten"]} | WINDOW
     assert expected_values.items() <= listing.items()
 
 
 def test_relisting_is_announced(client, store, announced_reasons):
-    relist(client, store, [create_expired_listing(store)])
+    post_relist(client, store, [create_expired_listing(store)])
 
     assert announced_reasons == ["newOffer"]
 
 
 def test_repeated_request_returns_the_same_listings(client, store, time_machine):
     source = create_expired_listing(store)
-    first_response = relist(client, store, [source])
+    first_response = post_relist(client, store, [source])
     time_machine.shift(timedelta(hours=4))
 
-    assert list_values(relist(client, store, [source]), "id") == list_values(first_response, "id")
+    assert list_values(post_relist(client, store, [source]), "id") == list_values(
+        first_response, "id"
+    )
 
 
 def test_passed_use_by_date_names_the_listing(client, store):
@@ -93,7 +96,7 @@ def test_passed_use_by_date_names_the_listing(client, store):
         store, expiry_date=date(2027, 3, 27), expiry_type=ExpiryType.USE_BY
     )
 
-    response = relist(client, store, [create_expired_listing(store), source])
+    response = post_relist(client, store, [create_expired_listing(store), source])
 
     assert (response.status_code, response.json["details"]) == (
         409,
@@ -102,7 +105,7 @@ def test_passed_use_by_date_names_the_listing(client, store):
 
 
 def test_listing_of_another_store_publishes_nothing(client, store):
-    response = relist(client, store, map(create_expired_listing, [store, create_store()]))
+    response = post_relist(client, store, map(create_expired_listing, [store, create_store()]))
 
     assert (response.status_code, get_nearby(client).json["items"]) == (404, [])
 
@@ -110,7 +113,9 @@ def test_listing_of_another_store_publishes_nothing(client, store):
 def test_suspended_store_cannot_relist(client):
     store = create_store(status=StoreStatus.SUSPENDED)
 
-    assert relist(client, store, [create_expired_listing(store)]).json["code"] == "storeNotActive"
+    assert (
+        post_relist(client, store, [create_expired_listing(store)]).json["code"] == "storeNotActive"
+    )
 
 
 @pytest.mark.parametrize(
@@ -123,12 +128,12 @@ def test_suspended_store_cannot_relist(client):
     ],
 )
 def test_invalid_request_names_the_field(client, store, overrides, expected_fields):
-    response = relist(client, store, [create_expired_listing(store)], **overrides)
+    response = post_relist(client, store, [create_expired_listing(store)], **overrides)
 
     assert response.json["fields"] == expected_fields
 
 
 def test_repeated_listing_id_is_refused(client, store):
-    response = relist(client, store, [create_expired_listing(store)] * 2)
+    response = post_relist(client, store, [create_expired_listing(store)] * 2)
 
     assert response.json["fields"] == {"items": "invalid"}

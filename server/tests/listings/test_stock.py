@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -9,6 +8,7 @@ from lastloaf.listings.expiry import expire_listings
 from lastloaf.listings.models import ListingStatus
 from lastloaf.listings.stock import decrement_stock, restore_stock
 from lastloaf.stores.models import StoreStatus
+from tests.concurrency import run_concurrently
 from tests.listings.factories import create_listing
 from tests.stores.factories import create_store
 
@@ -51,17 +51,15 @@ def test_decrement_refuses_a_suspended_store():
     assert not decrement_stock({listing.id: 1})
 
 
-def test_concurrent_opposite_carts_take_exactly_the_stock(app):
+def test_concurrent_opposite_carts_take_exactly_the_stock():
     listing_ids = [create_listing(quantity_total=5).id for _ in range(2)]
 
     def take_cart(cart):
-        with app.app_context():
-            is_taken = decrement_stock(dict.fromkeys(cart, 1))
-            db.session.commit()
-            return is_taken
+        is_taken = decrement_stock(dict.fromkeys(cart, 1))
+        db.session.commit()
+        return is_taken
 
-    with ThreadPoolExecutor(8) as executor:
-        results = list(executor.map(take_cart, [listing_ids, listing_ids[::-1]] * 10))
+    results = run_concurrently(take_cart, [listing_ids, listing_ids[::-1]] * 10)
 
     assert results.count(True) == 5
 

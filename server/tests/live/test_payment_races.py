@@ -1,7 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from operator import attrgetter
 
-import pytest
 import requests
 
 from lastloaf.database import db
@@ -18,16 +16,17 @@ from tests.live.synchronization import (
     wait_for_outbox,
 )
 from tests.orders.factories import charge_card, create_charged_order, create_pending_order
-from tests.orders.helpers import list_processor_refund_amounts, post_checkout, post_sync
-
-for_each_participant = pytest.mark.parametrize(
-    "get_participant", [attrgetter("buyer"), attrgetter("store.owner")], ids=["buyer", "operator"]
+from tests.orders.helpers import (
+    list_processor_refund_amounts,
+    parametrize_participant,
+    post_checkout,
+    post_sync,
 )
 
 
-@for_each_participant
+@parametrize_participant
 def test_deletion_is_refused_when_a_payment_came_first(live_client, get_participant):
-    order = create_charged_order({create_listing(): 1})
+    order = create_charged_order()
     delete_account = live_client.delete_account(get_participant(order))
 
     _, deletion = run_race(order, post_sync(live_client, order), delete_account)
@@ -35,7 +34,7 @@ def test_deletion_is_refused_when_a_payment_came_first(live_client, get_particip
     assert (order.status, deletion.json()["code"]) == ("paid", "openOrdersExist")
 
 
-@for_each_participant
+@parametrize_participant
 def test_payment_is_refunded_when_a_deletion_came_first(live_client, get_participant):
     order = create_charged_order({create_listing(price_cents=400): 1})
     delete_account = live_client.delete_account(get_participant(order))

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
@@ -15,12 +14,13 @@ from lastloaf.notifications.outbox import add_notification, add_notifications
 from lastloaf.notifications.tasks import deliver_notifications, resend_notifications
 from lastloaf.retries import LEASE_DURATION
 from tests.accounts.factories import build_auth_headers, create_user
+from tests.concurrency import run_concurrently
 from tests.notifications.factories import ORDER_DATA, create_notification, create_user_with_device
 from tests.outages import simulate_broker_outage, simulate_smtp_failure
 
 
 @pytest.fixture(autouse=True)
-def frozen_clock(time_machine):
+def freeze_time(time_machine):
     time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
 
 
@@ -29,7 +29,7 @@ def count_messages(gateways):
     return lambda: {"push": len(gateways.push.messages), "email": len(gateways.email.messages)}
 
 
-def acknowledge(client, notification, user):
+def acknowledge_notification(client, notification, user):
     path = f"/notifications/{notification.id}/acknowledge"
     return client.post(path, headers=build_auth_headers(user))
 
@@ -67,7 +67,7 @@ def test_unacknowledged_push_is_emailed_after_30_seconds(
 
 def test_acknowledged_push_is_not_emailed(client, time_machine, count_messages):
     user = create_user_with_device()
-    acknowledge(client, create_notification(user), user)
+    acknowledge_notification(client, create_notification(user), user)
     time_machine.shift(timedelta(minutes=5))
 
     resend_notifications()
@@ -78,7 +78,7 @@ def test_acknowledged_push_is_not_emailed(client, time_machine, count_messages):
 def test_another_user_cannot_acknowledge_a_notification(client):
     notification = create_notification(create_user_with_device())
 
-    assert acknowledge(client, notification, create_user()).status_code == 404
+    assert acknowledge_notification(client, notification, create_user()).status_code == 404
 
 
 def test_receipt_is_never_pushed(count_messages):
@@ -186,8 +186,7 @@ def test_concurrent_workers_send_once(count_messages):
     with simulate_broker_outage():
         notification_id = str(create_notification(create_user()).id)
 
-    with ThreadPoolExecutor(8) as executor:
-        list(executor.map(deliver_notifications, [notification_id] * 8))
+    run_concurrently(deliver_notifications, [notification_id] * 8)
 
     assert count_messages()["email"] == 1
 

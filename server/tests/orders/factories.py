@@ -1,6 +1,7 @@
 """Orders made through the real checkout and the sandbox processor. Every factory commits."""
 
 from collections.abc import Mapping
+from typing import Any
 from uuid import uuid4
 
 from dev.sandbox.cards import SUCCESSFUL_CARD
@@ -35,16 +36,18 @@ def create_pending_order(
     return create_cart_order({listing or create_listing(): quantity}, buyer)
 
 
-def charge_card(order: Order, card: str = SUCCESSFUL_CARD) -> dict:
+def charge_card(order: Order, card: str = SUCCESSFUL_CARD) -> dict[str, Any]:
     """Confirm the order's intent as the phone does, without telling the server."""
     intent = get_gateways().payment.get_payment_intent(order.payment_intent_id)
     return SandboxClient(get_config().payment_api_url).pay(intent.client_secret, card)
 
 
-def create_charged_order(quantities: Mapping[Listing, int]) -> Order:
+def create_charged_order(
+    quantities: Mapping[Listing, int] | None = None, card: str = SUCCESSFUL_CARD
+) -> Order:
     """Create a pendingPayment order whose successful charge the server has not yet seen."""
-    order = create_cart_order(quantities)
-    charge_card(order)
+    order = create_cart_order(quantities or {create_listing(): 1})
+    charge_card(order, card)
     return order
 
 

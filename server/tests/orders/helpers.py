@@ -1,20 +1,22 @@
 """Order requests, each sent as the user who is allowed to make it."""
 
-from collections.abc import Callable, Iterable, Mapping
-from concurrent.futures import ThreadPoolExecutor
-from typing import Any
+from collections.abc import Mapping
+from operator import attrgetter
 
-from flask import current_app
+import pytest
 from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
 from lastloaf.accounts.models import User
-from lastloaf.database import db
 from lastloaf.gateways import get_gateways
 from lastloaf.gateways.payment import PaymentStatus
 from lastloaf.listings.models import Listing
 from lastloaf.orders.models import Order, OrderItem
 from tests.accounts.factories import build_auth_headers, create_agent
+
+parametrize_participant = pytest.mark.parametrize(
+    "get_participant", [attrgetter("buyer"), attrgetter("store.owner")], ids=["buyer", "operator"]
+)
 
 
 def post_checkout(
@@ -81,10 +83,6 @@ def post_missing_item(
     return post_action(client, order, "missing-items", user, items=[defaults | line])
 
 
-def get_error(response: TestResponse) -> tuple[int, str]:
-    return response.status_code, response.json["code"]
-
-
 def get_intent_status(order: Order) -> PaymentStatus:
     return get_gateways().payment.get_payment_intent(order.payment_intent_id).status
 
@@ -92,17 +90,3 @@ def get_intent_status(order: Order) -> PaymentStatus:
 def list_processor_refund_amounts(order: Order) -> list[int]:
     refunds = get_gateways().payment.list_refunds(payment_intent_id=order.payment_intent_id)
     return sorted(refund.amount_cents for refund in refunds)
-
-
-def run_concurrently(function: Callable[[Any], Any], arguments: Iterable[Any]) -> list[Any]:
-    """Call `function` with each argument, from threads that each have their own session."""
-    app = current_app._get_current_object()
-
-    def call_in_app_context(argument: Any) -> Any:
-        with app.app_context():
-            return function(argument)
-
-    with ThreadPoolExecutor(max_workers=8) as executor:
-        results = list(executor.map(call_in_app_context, arguments))
-    db.session.expire_all()
-    return results

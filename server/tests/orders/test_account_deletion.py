@@ -5,13 +5,7 @@ from lastloaf.errors import ConflictError
 from lastloaf.gateways.payment import PaymentStatus
 from lastloaf.orders.account_deletion import release_orders
 from tests.orders.factories import create_order_in_status, create_pending_order
-from tests.orders.helpers import get_intent_status
-
-parametrize_participant = pytest.mark.parametrize(
-    "get_participant",
-    [lambda order: order.buyer, lambda order: order.store.owner],
-    ids=["buyer", "operator"],
-)
+from tests.orders.helpers import get_intent_status, parametrize_participant
 
 
 @parametrize_participant

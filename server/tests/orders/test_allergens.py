@@ -1,7 +1,10 @@
 import pytest
+from flask.testing import FlaskClient
 
+from lastloaf.listings.models import Listing
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
+from tests.listings.helpers import patch_listing
 from tests.notifications.helpers import list_notification_kinds
 from tests.orders.factories import (
     create_order_in_status,
@@ -16,9 +19,8 @@ def listing():
     return create_listing(allergens=["gluten"], may_contain_allergens=["sesame"])
 
 
-def patch_listing(client, listing, **body):
-    headers = build_auth_headers(listing.store.owner)
-    assert client.patch(f"/listings/{listing.id}", json=body, headers=headers).status_code == 200
+def edit_allergens(client: FlaskClient, listing: Listing, **changes: list[str]) -> None:
+    assert patch_listing(client, listing, **changes).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -32,7 +34,7 @@ def patch_listing(client, listing, **body):
 def test_added_allergen_is_shown_on_an_open_order(client, listing, body, expected_allergens):
     order = create_paid_order(listing)
 
-    patch_listing(client, listing, **body)
+    edit_allergens(client, listing, **body)
 
     response = client.get(f"/orders/{order.id}", headers=build_auth_headers(order.buyer))
     assert response.json["items"][0]["addedAllergens"] == expected_allergens
@@ -41,7 +43,7 @@ def test_added_allergen_is_shown_on_an_open_order(client, listing, body, expecte
 def test_added_allergen_notifies_the_buyer(client, listing):
     order = create_paid_order(listing)
 
-    patch_listing(client, listing, allergens=["gluten", "nuts"])
+    edit_allergens(client, listing, allergens=["gluten", "nuts"])
 
     assert list_notification_kinds(order.buyer) == ["receipt", "allergenUpdate"]
 
@@ -49,7 +51,7 @@ def test_added_allergen_notifies_the_buyer(client, listing):
 def test_removed_allergen_stays_on_the_order(client, listing):
     order = create_paid_order(listing)
 
-    patch_listing(client, listing, allergens=["nuts"])
+    edit_allergens(client, listing, allergens=["nuts"])
 
     assert order.items[0].allergens == ["gluten", "nuts"]
 
@@ -57,8 +59,8 @@ def test_removed_allergen_stays_on_the_order(client, listing):
 def test_allergen_that_the_order_already_has_is_not_announced(client, listing):
     order = create_paid_order(listing)
 
-    patch_listing(client, listing, allergens=[])
-    patch_listing(client, listing, allergens=["gluten"])
+    edit_allergens(client, listing, allergens=[])
+    edit_allergens(client, listing, allergens=["gluten"])
 
     assert list_notification_kinds(order.buyer) == ["receipt"]
 
@@ -66,14 +68,14 @@ def test_allergen_that_the_order_already_has_is_not_announced(client, listing):
 def test_completed_order_is_unchanged(client, listing):
     order = create_order_in_status("completed", listing)
 
-    patch_listing(client, listing, allergens=["gluten", "nuts"])
+    edit_allergens(client, listing, allergens=["gluten", "nuts"])
 
     assert order.items[0].allergens == ["gluten"]
 
 
 def test_allergen_added_between_checkout_and_payment_reaches_the_order(client, listing):
     order = create_pending_order(listing)
-    patch_listing(client, listing, allergens=["gluten", "nuts"])
+    edit_allergens(client, listing, allergens=["gluten", "nuts"])
 
     assert pay_order(order).items[0].added_allergens == ["nuts"]
 

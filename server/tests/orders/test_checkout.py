@@ -11,7 +11,8 @@ from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers, create_user
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_paid_order
-from tests.orders.helpers import get_error, post_checkout
+from tests.orders.helpers import post_checkout
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 

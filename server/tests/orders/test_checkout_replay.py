@@ -8,8 +8,10 @@ from lastloaf.orders import checkout
 from lastloaf.orders.cancellation import cancel_order
 from lastloaf.orders.models import Order
 from tests.accounts.factories import build_auth_headers, create_user
+from tests.concurrency import run_concurrently
 from tests.listings.factories import create_listing
-from tests.orders.helpers import get_error, get_intent_status, post_checkout, run_concurrently
+from tests.orders.helpers import get_intent_status, post_checkout
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 

@@ -5,7 +5,8 @@ from lastloaf.payments.refund_delivery import sync_refund
 from tests.accounts.factories import create_agent
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_paid_order
-from tests.orders.helpers import get_error, post_action, post_missing_item, post_refund
+from tests.orders.helpers import post_action, post_missing_item, post_refund
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from werkzeug.test import TestResponse
 
 from dev.sandbox.cards import DECLINED_CARD
 from lastloaf.database import db
@@ -13,19 +14,20 @@ from tests.orders.factories import (
     pay_order,
 )
 from tests.orders.helpers import post_missing_item
-from tests.statements import record_statements
+from tests.responses import list_values
+from tests.statements import count_statements
 from tests.stores.factories import create_store
 
 STATUSES = ["pendingPayment", "paid", "confirmed", "ready", "completed", "rejected"]
 
 
-def get_buyer_page(client, buyer, **query):
-    return client.get("/orders", query_string=query, headers=build_auth_headers(buyer)).json
+def get_buyer_page(client, buyer, **query) -> TestResponse:
+    return client.get("/orders", query_string=query, headers=build_auth_headers(buyer))
 
 
-def get_store_page(client, store, **query):
+def get_store_page(client, store, **query) -> TestResponse:
     headers = build_auth_headers(store.owner)
-    return client.get(f"/stores/{store.id}/orders", query_string=query, headers=headers).json
+    return client.get(f"/stores/{store.id}/orders", query_string=query, headers=headers)
 
 
 def create_order_in_each_status():
@@ -33,10 +35,6 @@ def create_order_in_each_status():
     for status in STATUSES:
         create_order_in_status(status, listing, buyer=buyer)
     return buyer, listing.store
-
-
-def list_values(page, key):
-    return [order[key] for order in page["items"]]
 
 
 @pytest.mark.parametrize(
@@ -69,7 +67,7 @@ def test_store_group_holds_its_statuses(client, group, expected_statuses):
 def test_declined_order_is_not_a_past_order(client):
     order = create_paid_order(card=DECLINED_CARD)
 
-    assert get_buyer_page(client, order.buyer, group="past")["items"] == []
+    assert get_buyer_page(client, order.buyer, group="past").json["items"] == []
 
 
 def test_sold_out_order_is_listed_for_its_buyer_only(client):
@@ -79,7 +77,7 @@ def test_sold_out_order_is_listed_for_its_buyer_only(client):
     pay_order(order)
 
     assert list_values(get_buyer_page(client, order.buyer, group="past"), "id") == [str(order.id)]
-    assert get_store_page(client, listing.store, group="done")["items"] == []
+    assert get_store_page(client, listing.store, group="done").json["items"] == []
 
 
 def test_open_orders_are_sorted_by_pickup_start(client):
@@ -104,11 +102,11 @@ def test_open_orders_with_one_pickup_start_are_sorted_by_number(client):
 def test_cursor_continues_after_the_last_order(client):
     listing = create_listing()
     orders = [create_paid_order(listing) for _ in range(3)]
-    cursor = get_store_page(client, listing.store, limit=2)["nextCursor"]
+    cursor = get_store_page(client, listing.store, limit=2).json["nextCursor"]
 
     page = get_store_page(client, listing.store, limit=2, cursor=cursor)
 
-    assert (list_values(page, "number"), page["nextCursor"]) == ([orders[0].number], None)
+    assert (list_values(page, "number"), page.json["nextCursor"]) == ([orders[0].number], None)
 
 
 def test_counts_cover_the_open_groups(client):
@@ -142,8 +140,6 @@ def test_query_count_does_not_grow_with_the_page(client):
 
     def count_queries(limit):
         db.session.refresh(store.owner)
-        with record_statements() as statements:
-            get_store_page(client, store, limit=limit)
-        return len(statements)
+        return count_statements(get_store_page, client, store, limit=limit)
 
     assert count_queries(5) == count_queries(1)

@@ -11,6 +11,7 @@ from lastloaf.listings.editing import delete_listing
 from lastloaf.listings.models import ListingStatus
 from lastloaf.orders.payment_sync import sync_payment_intent
 from lastloaf.stores.lifecycle import suspend_store
+from tests.concurrency import run_concurrently
 from tests.listings.factories import create_listing
 from tests.notifications.helpers import list_notification_kinds
 from tests.orders.factories import (
@@ -21,13 +22,12 @@ from tests.orders.factories import (
     pay_order,
 )
 from tests.orders.helpers import (
-    get_error,
     get_intent_status,
     list_processor_refund_amounts,
     post_cancel,
     post_sync,
-    run_concurrently,
 )
+from tests.responses import get_error
 
 
 def test_successful_payment_gives_the_buyer_a_pickup_code(client):

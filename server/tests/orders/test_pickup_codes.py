@@ -5,7 +5,8 @@ from lastloaf.orders import pickup_codes
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_order_in_status, create_paid_order
-from tests.orders.helpers import get_error, post_verify
+from tests.orders.helpers import post_verify
+from tests.responses import get_error
 
 
 def create_ready_order(pickup_code="ABC234", listing=None):

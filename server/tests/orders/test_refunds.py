@@ -8,12 +8,12 @@ from tests.listings.factories import create_listing
 from tests.notifications.helpers import list_notification_kinds
 from tests.orders.factories import create_cart_order, create_paid_order, pay_order
 from tests.orders.helpers import (
-    get_error,
     list_processor_refund_amounts,
     post_action,
     post_missing_item,
     post_refund,
 )
+from tests.responses import get_error
 
 
 @pytest.fixture

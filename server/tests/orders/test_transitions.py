@@ -7,7 +7,6 @@ from lastloaf.orders.transitions import InvalidTransitionError, OrderAction, app
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.orders.factories import create_order_in_status, create_paid_order
 from tests.orders.helpers import (
-    get_error,
     post_action,
     post_cancel,
     post_confirm,
@@ -17,6 +16,7 @@ from tests.orders.helpers import (
     post_reject,
     post_verify,
 )
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 

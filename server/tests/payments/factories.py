@@ -1,16 +1,7 @@
-from dev.sandbox.cards import SUCCESSFUL_CARD
 from lastloaf.database import db
 from lastloaf.orders.models import Order
 from lastloaf.payments.models import Refund, RefundActor
 from lastloaf.payments.outbox import add_refund
-from tests.orders.factories import charge_card, create_pending_order
-
-
-def create_charged_order(card: str = SUCCESSFUL_CARD) -> Order:
-    """Create an order that is paid at the processor, which the server does not know yet."""
-    order = create_pending_order()
-    charge_card(order, card)
-    return order
 
 
 def add_order_refund(order: Order, amount_cents: int = 100) -> Refund:

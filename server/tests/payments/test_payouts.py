@@ -10,6 +10,7 @@ from lastloaf.stores.lifecycle import activate_store
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers, create_user
 from tests.listings.factories import create_listing
+from tests.responses import get_error
 from tests.stores.factories import create_store
 
 
@@ -116,7 +117,7 @@ def test_processor_outage_is_a_503(client, sandbox, store):
 
     response = post_store_action(client, store, "payout-onboarding")
 
-    assert (response.status_code, response.json["code"]) == (503, "paymentProcessorUnavailable")
+    assert get_error(response) == (503, "paymentProcessorUnavailable")
 
 
 @pytest.mark.parametrize("action", ["payout-onboarding", "sync-payouts"])

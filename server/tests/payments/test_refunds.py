@@ -9,7 +9,8 @@ from lastloaf.payments.models import Refund
 from lastloaf.payments.refund_delivery import record_refund_status
 from lastloaf.payments.signals import refund_status_changed
 from lastloaf.payments.tasks import resend_refunds, send_refund
-from tests.payments.factories import add_order_refund, create_charged_order, create_refund
+from tests.orders.factories import create_charged_order
+from tests.payments.factories import add_order_refund, create_refund
 
 
 @pytest.fixture
@@ -105,7 +106,7 @@ def test_rejected_refund_fails():
 def test_status_change_is_found_without_a_webhook(
     sandbox, resend_after, card, initial_status, final_status
 ):
-    refund = create_refund(create_charged_order(card))
+    refund = create_refund(create_charged_order(card=card))
     assert refund.status is initial_status
 
     sandbox.settle_refunds()

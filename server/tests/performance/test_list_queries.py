@@ -1,25 +1,17 @@
-from datetime import time
 from types import SimpleNamespace
 
 import pytest
 
-from lastloaf.schedules.editing import create_schedule
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.follows.factories import create_follower
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_paid_order
+from tests.schedules.factories import create_schedule
 from tests.statements import count_statements
 from tests.stores.factories import create_store
 from tests.support.helpers import send_message, start_thread
 
 ROW_COUNT = 3
-SCHEDULE = {
-    "weekdays": [1],
-    "publish_time": time(15),
-    "pickup_start_time": time(17),
-    "pickup_end_time": time(19),
-    "quantity": 5,
-}
 
 
 @pytest.fixture
@@ -31,7 +23,7 @@ def marketplace(client):
         order = create_paid_order(create_listing(other_store), buyer=buyer)
         thread_path = start_thread(client, buyer, orderId=str(order.id))
         start_thread(client, create_user())
-        create_schedule(store, create_listing(store).id, **SCHEDULE)
+        create_schedule(create_listing(store))
     for _ in range(ROW_COUNT):
         send_message(client, create_agent(), thread_path, "Hello")
     return SimpleNamespace(

@@ -6,10 +6,11 @@ from lastloaf.follows.models import Follow
 from lastloaf.notifications.socket_push import SocketPushGateway
 from lastloaf.orders.models import OrderStatus
 from lastloaf.ratings.models import Rating
-from tests.accounts.factories import build_auth_headers, create_agent, create_user
+from tests.accounts.factories import create_agent, create_user
 from tests.accounts.helpers import request_email_link
 from tests.listings.factories import create_listing_with_photo
 from tests.orders.factories import create_order_in_status
+from tests.schedules.factories import create_schedule
 from tests.stores.factories import create_store
 from tests.support.helpers import send_message, start_thread
 
@@ -18,7 +19,6 @@ from tests.support.helpers import send_message, start_thread
 def active_user(client) -> User:
     """A user who has bought, rated, followed, sold, scheduled and written to support."""
     user = create_user(email="wilhelmina@example.com", display_name="Wilhelmina Quartermain")
-    headers = build_auth_headers(user)
     request_email_link(client, user.email)
     SocketPushGateway().register(user.id, "phone")
 
@@ -28,15 +28,7 @@ def active_user(client) -> User:
 
     listing = create_listing_with_photo(create_store(owner=user))
     create_order_in_status(OrderStatus.COMPLETED, listing)
-    schedule = {
-        "listingId": listing.id,
-        "weekdays": [1],
-        "publishTime": "09:00",
-        "pickupStartTime": "17:00",
-        "pickupEndTime": "18:00",
-        "quantity": 1,
-    }
-    client.post(f"/stores/{listing.store_id}/schedules", json=schedule, headers=headers)
+    create_schedule(listing)
 
     thread_path = start_thread(client, user, body=f"I am {user.email}", orderId=order.id)
     send_message(client, create_agent(), thread_path, f"Hello {user.display_name}")

@@ -9,18 +9,14 @@ from lastloaf.schedules.models import Schedule
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.accounts.helpers import sign_in_by_email_link
-from tests.database_helpers import list_tables_containing
 from tests.listings.factories import create_listing
 from tests.listings.helpers import upload_photo
 from tests.orders.factories import create_order_in_status, create_paid_order, create_pending_order
-from tests.orders.helpers import post_action
+from tests.orders.helpers import parametrize_participant, post_action
 from tests.outages import simulate_broker_outage
+from tests.responses import get_error
 from tests.stores.factories import create_store
-
-PARTICIPANTS = [
-    pytest.param(lambda order: order.buyer, id="buyer"),
-    pytest.param(lambda order: order.store.owner, id="operator"),
-]
+from tests.table_search import list_tables_containing
 
 
 def delete_account(client, user):
@@ -106,14 +102,14 @@ def test_past_order_is_kept_without_its_buyer(client):
 
 
 @pytest.mark.parametrize("status", OPEN_STATUSES)
-@pytest.mark.parametrize("get_participant", PARTICIPANTS)
+@parametrize_participant
 def test_open_order_refuses_deletion(client, status, get_participant):
     response = delete_account(client, get_participant(create_order_in_status(status)))
 
-    assert (response.status_code, response.json["code"]) == (409, "openOrdersExist")
+    assert get_error(response) == (409, "openOrdersExist")
 
 
-@pytest.mark.parametrize("get_participant", PARTICIPANTS)
+@parametrize_participant
 def test_unpaid_order_is_cancelled(client, get_participant):
     order = create_pending_order()
 

@@ -3,7 +3,8 @@ import pytest
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
 from tests.orders.factories import create_order_in_status
-from tests.orders.helpers import get_error, post_action
+from tests.orders.helpers import post_action
+from tests.responses import get_error
 
 
 def post_rating(client, order, stars):

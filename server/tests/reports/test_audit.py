@@ -16,6 +16,7 @@ from tests.orders.factories import (
     create_pending_order,
 )
 from tests.orders.helpers import post_cancel, post_missing_item
+from tests.sandbox.factories import create_intent
 
 
 @pytest.fixture
@@ -26,21 +27,6 @@ def run_audit(app):
         return app.test_cli_runner().invoke(args=["audit-orders", *arguments])
 
     return invoke_command
-
-
-@pytest.fixture
-def create_intent(payment_gateway):
-    def create_intent_without_order():
-        return payment_gateway.create_payment_intent(
-            order_id=uuid4(),
-            amount_cents=400,
-            fee_cents=0,
-            currency="USD",
-            payout_account_id="acct_ready",
-            store_country_code="US",
-        )
-
-    return create_intent_without_order
 
 
 @pytest.mark.parametrize("status", OrderStatus)
@@ -81,11 +67,11 @@ def test_stock_that_differs_from_the_orders_is_reported(run_audit):
 
 
 def test_charge_without_an_order_is_reported_beyond_the_first_page(
-    run_audit, sandbox, create_intent
+    run_audit, sandbox, payment_gateway
 ):
-    sandbox.pay(create_intent().client_secret)
+    sandbox.pay(create_intent(payment_gateway).client_secret)
     for _ in range(100):
-        create_intent()
+        create_intent(payment_gateway)
 
     assert "belongs to no order" in run_audit().output
 

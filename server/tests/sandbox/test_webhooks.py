@@ -7,7 +7,7 @@ from dev.sandbox.webhooks import deliver_due_events
 from lastloaf.database import get_current_time
 from lastloaf.gateways.payment import WebhookEvent, WebhookSubject
 from tests.sandbox.factories import create_intent
-from tests.sandbox_fixtures import serve_app
+from tests.servers import serve_app
 
 
 class WebhookReceiver:

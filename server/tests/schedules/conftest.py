@@ -4,15 +4,8 @@ import pytest
 
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
+from tests.schedules.factories import SCHEDULE_BODY
 from tests.stores.factories import create_store
-
-SCHEDULE_BODY = {
-    "weekdays": [1, 2, 3, 4, 5, 6, 7],
-    "publishTime": "15:00",
-    "pickupStartTime": "18:00",
-    "pickupEndTime": "19:00",
-    "quantity": 4,
-}
 
 
 @pytest.fixture

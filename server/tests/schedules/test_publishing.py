@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import date, datetime
 
 import pytest
@@ -8,6 +7,7 @@ from lastloaf.database import db
 from lastloaf.listings.models import ExpiryType, Listing, ListingStatus
 from lastloaf.schedules.tasks import publish_due_schedules, publish_schedule
 from lastloaf.stores.models import StoreStatus
+from tests.concurrency import run_concurrently
 from tests.listings.factories import create_listing
 
 FRIDAY, SATURDAY, SUNDAY = "2027-03-26T14:00Z", "2027-03-27T14:00Z", "2027-03-28T13:00Z"
@@ -78,8 +78,7 @@ def test_concurrent_tasks_publish_once(post_schedule, time_machine):
     schedule_id = post_schedule().json["id"]
     time_machine.move_to(datetime.fromisoformat(FRIDAY))
 
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(publish_schedule, [schedule_id] * 4))
+    run_concurrently(publish_schedule, [schedule_id] * 4)
 
     assert len(list_copies()) == 1
 

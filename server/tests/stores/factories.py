@@ -8,6 +8,15 @@ from lastloaf.stores.models import Store, StoreStatus, StoreType
 from tests.accounts.factories import create_user
 
 SAN_FRANCISCO = {"lat": 37.77, "lng": -122.447}
+STORE_BODY = {
+    "name": "Corner Bakery",
+    "type": "bakery",
+    "address": "1500 Haight Street",
+    "point": SAN_FRANCISCO,
+    "phone": "+1 415 555 0132",
+    "defaultPickupStart": "17:00",
+    "defaultPickupEnd": "19:00",
+}
 
 
 def create_store(**columns: Any) -> Store:

@@ -3,7 +3,8 @@ import pytest
 from lastloaf.accounts.models import Role
 from lastloaf.stores.models import StoreStatus
 from tests.accounts.factories import build_auth_headers, create_user
-from tests.stores.factories import SAN_FRANCISCO, create_store
+from tests.responses import get_error
+from tests.stores.factories import SAN_FRANCISCO, STORE_BODY, create_store
 
 BERLIN = {"lat": 52.52, "lng": 13.405}
 KUWAIT_CITY = {"lat": 29.37, "lng": 47.98}
@@ -13,17 +14,8 @@ TOKYO = {"lat": 35.69, "lng": 139.69}
 
 
 def post_store(client, user=None, **overrides):
-    body = {
-        "name": "Corner Bakery",
-        "type": "bakery",
-        "address": "1500 Haight Street",
-        "point": SAN_FRANCISCO,
-        "phone": "+1 415 555 0132",
-        "defaultPickupStart": "17:00",
-        "defaultPickupEnd": "19:00",
-    }
     headers = build_auth_headers(user or create_user())
-    return client.post("/stores", json=body | overrides, headers=headers)
+    return client.post("/stores", json=STORE_BODY | overrides, headers=headers)
 
 
 def patch_store(client, store, **changes):
@@ -49,7 +41,7 @@ def test_creating_a_store_grants_the_operator_role(client):
 def test_second_store_is_refused(client):
     response = post_store(client, create_store().owner)
 
-    assert (response.status_code, response.json["code"]) == (409, "storeAlreadyExists")
+    assert get_error(response) == (409, "storeAlreadyExists")
 
 
 @pytest.mark.parametrize(

@@ -13,8 +13,8 @@ from lastloaf.orders.models import OrderStatus
 from lastloaf.stores.models import StoreStatus
 from tests.listings.factories import create_listing
 from tests.notifications.helpers import list_notification_kinds
-from tests.orders.factories import charge_card, create_pending_order
-from tests.payments.factories import create_charged_order, create_refund
+from tests.orders.factories import charge_card, create_charged_order, create_pending_order
+from tests.payments.factories import create_refund
 from tests.stores.factories import create_store
 
 
@@ -78,7 +78,7 @@ def test_processor_outage_asks_for_a_redelivery(client, sandbox):
 
 
 def test_refund_event_fails_a_succeeded_refund(client, sandbox):
-    refund = create_refund(create_charged_order(FAILING_REFUND_CARD))
+    refund = create_refund(create_charged_order(card=FAILING_REFUND_CARD))
     sandbox.settle_refunds()
 
     post_event(client, build_event("refund.failed", refund.processor_refund_id))

@@ -30,12 +30,16 @@ def get_error_message(**variables: str) -> str:
     return str(error.value)
 
 
-def test_values_are_normalized():
-    config = load_config(REQUIRED_VARIABLES)
+def test_public_url_loses_its_trailing_slash():
+    assert load_config(REQUIRED_VARIABLES).public_url == "https://api.example.com"
 
-    assert config.public_url == "https://api.example.com"
-    assert config.payment_platform_countries == ("DE", "FR")
-    assert config.database_url.drivername == "postgresql+psycopg"
+
+def test_country_codes_ignore_case_and_spaces():
+    assert load_config(REQUIRED_VARIABLES).payment_platform_countries == ("DE", "FR")
+
+
+def test_database_url_selects_the_psycopg_driver():
+    assert load_config(REQUIRED_VARIABLES).database_url.drivername == "postgresql+psycopg"
 
 
 def test_empty_optional_variable_takes_its_default():

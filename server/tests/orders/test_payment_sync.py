@@ -67,12 +67,16 @@ def test_order_stays_pending_during_3d_secure():
     assert create_paid_order(card=THREE_D_SECURE_CARD).status == "pendingPayment"
 
 
-def test_decline_cancels_the_order_and_keeps_stock():
+def test_decline_cancels_the_order():
+    assert create_paid_order(card=DECLINED_CARD).cancel_reason == "paymentFailed"
+
+
+def test_decline_keeps_stock():
     listing = create_listing(quantity_total=5)
 
-    order = create_paid_order(listing, card=DECLINED_CARD)
+    create_paid_order(listing, card=DECLINED_CARD)
 
-    assert (order.cancel_reason, listing.quantity_left) == ("paymentFailed", 5)
+    assert listing.quantity_left == 5
 
 
 def test_decline_cancels_the_intent():

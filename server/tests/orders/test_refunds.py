@@ -61,10 +61,14 @@ def test_refund_made_during_a_processor_outage_is_sent_later(client, sandbox, ti
     assert list_processor_refund_amounts(order) == [1200]
 
 
-def test_missing_units_are_refunded_and_the_status_stays(client, order):
+def test_missing_units_are_refunded(client, order):
     post_missing_item(client, order, quantity=2)
 
-    assert (order.status, list_processor_refund_amounts(order)) == ("paid", [800])
+    assert list_processor_refund_amounts(order) == [800]
+
+
+def test_order_stays_open_while_a_unit_is_left(client, order):
+    assert post_missing_item(client, order, quantity=2).json["status"] == "paid"
 
 
 def test_missing_units_are_not_restored_to_stock(client):

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from sqlalchemy import select
+
 from lastloaf.database import db, get_current_time
 from lastloaf.gateways.payment import PaymentStatus
 from lastloaf.payments.models import IntentCancellation
@@ -25,7 +27,7 @@ def test_intent_is_canceled_after_commit(payment_gateway):
 def test_finished_cancellation_leaves_no_row(payment_gateway):
     cancel_intent(create_intent(payment_gateway))
 
-    assert db.session.query(IntentCancellation).count() == 0
+    assert db.session.scalars(select(IntentCancellation)).all() == []
 
 
 def test_cancellation_is_resent_after_an_outage(payment_gateway, sandbox, time_machine):

@@ -83,11 +83,15 @@ def test_paid_order_without_a_charge_is_reported(run_audit):
     assert "is recorded as charged, but has not succeeded" in run_audit().output
 
 
-def test_unrecorded_charge_is_reported_after_the_grace_period(run_audit):
+@pytest.mark.parametrize(("grace_minutes", "is_reported"), [("10", False), ("0", True)])
+def test_unrecorded_charge_is_reported_after_the_grace_period(
+    run_audit, grace_minutes: str, is_reported: bool
+):
     charge_card(create_pending_order())
 
-    assert run_audit().exit_code == 0
-    assert "is not recorded" in run_audit("--grace-minutes", "0").output
+    output = run_audit("--grace-minutes", grace_minutes).output
+
+    assert ("is not recorded" in output) is is_reported
 
 
 def test_charge_of_another_amount_is_reported(run_audit):

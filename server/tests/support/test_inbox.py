@@ -1,7 +1,7 @@
 import pytest
 
 from tests.accounts.factories import build_auth_headers, create_user
-from tests.orders.factories import create_pending_order
+from tests.orders.factories import create_paid_order, create_pending_order
 from tests.support.helpers import list_items, send_message, start_thread
 
 
@@ -46,9 +46,17 @@ def test_unmatched_query_finds_no_order(client, agent, query):
     assert list_items(client, agent, "/support/orders", query=query) == []
 
 
-def test_agent_sees_the_buyer_but_not_the_pickup_code(client, user, agent):
+def test_agent_sees_the_buyer_of_an_order(client, user, agent):
     order = create_pending_order(buyer=user)
 
-    body = client.get(f"/support/orders/{order.id}", headers=build_auth_headers(agent)).json
+    response = client.get(f"/support/orders/{order.id}", headers=build_auth_headers(agent))
 
-    assert (body["buyer"]["email"], "pickupCode" in body) == (user.email, False)
+    assert response.json["buyer"]["email"] == user.email
+
+
+def test_agent_does_not_see_the_pickup_code(client, agent):
+    order = create_paid_order()
+
+    response = client.get(f"/support/orders/{order.id}", headers=build_auth_headers(agent))
+
+    assert (response.status_code, order.pickup_code in response.text) == (200, False)

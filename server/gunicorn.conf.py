@@ -5,13 +5,16 @@ import socket
 from contextlib import suppress
 
 import gevent
+from gunicorn.config import Config
 from gunicorn.glogging import Logger
+from gunicorn.http.message import Request
+from gunicorn.workers.base import Worker
 
 from lastloaf.logs import LogFormatter
 
 
 class JsonLogger(Logger):
-    def setup(self, cfg):
+    def setup(self, cfg: Config) -> None:
         super().setup(cfg)
         for handler in self.error_log.handlers:
             handler.setFormatter(LogFormatter())
@@ -31,18 +34,18 @@ control_socket_disable = True
 logger_class = JsonLogger
 
 
-def pre_request(worker, request):
+def pre_request(worker: Worker, request: Request) -> None:
     """Decline WebSocket compression, whose buffers cost about 100 KB a socket."""
     request.headers = [pair for pair in request.headers if pair[0] != "SEC-WEBSOCKET-EXTENSIONS"]
 
 
-def post_worker_init(worker):
+def post_worker_init(worker: Worker) -> None:
     # This debugging aid keeps each greenlet's spawning stack, about 4 KB a socket.
     gevent.config.track_greenlet_tree = False
     gevent.spawn(close_sockets_on_shutdown, worker)
 
 
-def close_sockets_on_shutdown(worker):
+def close_sockets_on_shutdown(worker: Worker) -> None:
     """End the WebSockets of a stopping worker, which would otherwise outlast graceful_timeout.
 
     A closing handshake would wait for phones that have lost their network. Clients treat the end

@@ -1,4 +1,6 @@
 import pytest
+from celery import Task
+from flask import Flask
 
 from lastloaf.accounts.tasks import send_email_link
 from lastloaf.notifications.tasks import deliver_notifications, resend_notifications
@@ -17,7 +19,9 @@ from lastloaf.payments.tasks import send_refund
     ],
     ids=["delivery", "resend", "sign-in link", "refund", "deadline"],
 )
-def test_emails_do_not_share_a_queue_with_refunds_and_deadlines(app, task, expected_queue):
+def test_emails_do_not_share_a_queue_with_refunds_and_deadlines(
+    app: Flask, task: Task, expected_queue: str
+) -> None:
     route = app.extensions["celery"].amqp.router.route({}, task.name)
 
     assert route["queue"].name == expected_queue

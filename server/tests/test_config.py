@@ -30,29 +30,29 @@ def get_error_message(**variables: str) -> str:
     return str(error.value)
 
 
-def test_public_url_loses_its_trailing_slash():
+def test_public_url_loses_its_trailing_slash() -> None:
     assert load_config(REQUIRED_VARIABLES).public_url == "https://api.example.com"
 
 
-def test_country_codes_ignore_case_and_spaces():
+def test_country_codes_ignore_case_and_spaces() -> None:
     assert load_config(REQUIRED_VARIABLES).payment_platform_countries == ("DE", "FR")
 
 
-def test_database_url_selects_the_psycopg_driver():
+def test_database_url_selects_the_psycopg_driver() -> None:
     assert load_config(REQUIRED_VARIABLES).database_url.drivername == "postgresql+psycopg"
 
 
-def test_empty_optional_variable_takes_its_default():
+def test_empty_optional_variable_takes_its_default() -> None:
     assert load_config({**REQUIRED_VARIABLES, "SMTP_PORT": ""}).smtp_port == 587
 
 
-def test_social_links_come_from_their_variables():
+def test_social_links_come_from_their_variables() -> None:
     config = load_config({**REQUIRED_VARIABLES, "SOCIAL_X_URL": "https://example.com/x"})
 
     assert config.social_links == (("x", "https://example.com/x"),)
 
 
-def test_error_names_every_missing_variable():
+def test_error_names_every_missing_variable() -> None:
     message = get_error_message(**dict.fromkeys(REQUIRED_VARIABLES, " "))
 
     assert set(re.findall(r"(\w+): Must be set", message)) == set(REQUIRED_VARIABLES)
@@ -87,16 +87,16 @@ def test_error_names_every_missing_variable():
         ("LOG_LEVEL", "verbose"),
     ],
 )
-def test_error_names_a_malformed_variable(name, value):
+def test_error_names_a_malformed_variable(name: str, value: str) -> None:
     assert f"{name}: " in get_error_message(**{name: value})
 
 
-def test_error_does_not_repeat_a_password():
+def test_error_does_not_repeat_a_password() -> None:
     assert "hunter2" not in get_error_message(DATABASE_URL="postgresql://user:hunter2")
 
 
 @pytest.mark.parametrize("path", [".env.example", "../docs/configuration.md"])
-def test_every_variable_is_documented(path):
+def test_every_variable_is_documented(path: str) -> None:
     text = (SERVER_DIRECTORY / path).read_text()
 
     assert [name for name in VARIABLE_NAMES if name not in text] == []

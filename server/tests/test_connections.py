@@ -1,5 +1,8 @@
+from collections.abc import Iterator
+
 import pytest
-from sqlalchemy import NullPool, create_engine, func, select, text
+from flask.testing import FlaskClient
+from sqlalchemy import URL, Engine, NullPool, create_engine, func, select, text
 
 from lastloaf import connections
 from lastloaf.database import db
@@ -7,25 +10,27 @@ from tests.accounts.factories import build_auth_headers, create_user
 
 
 @pytest.fixture
-def engine(database_url):
+def engine(database_url: URL) -> Iterator[Engine]:
     engine = create_engine(database_url)
     connections.ping_idle_connections(engine)
     yield engine
     engine.dispose()
 
 
-def get_backend_pid(engine):
+def get_backend_pid(engine: Engine) -> int:
     with engine.connect() as connection:
         return connection.scalar(select(func.pg_backend_pid()))
 
 
-def read_last_query(database_url, pid):
+def read_last_query(database_url: URL, pid: int) -> str:
     with create_engine(database_url, poolclass=NullPool).connect() as connection:
         statement = text("SELECT query FROM pg_stat_activity WHERE pid = :pid")
         return connection.scalar(statement, {"pid": pid})
 
 
-def test_idle_connection_that_was_lost_is_replaced(engine, monkeypatch):
+def test_idle_connection_that_was_lost_is_replaced(
+    engine: Engine, monkeypatch: pytest.MonkeyPatch
+) -> None:
     lost_pid = get_backend_pid(engine)
     db.session.execute(select(func.pg_terminate_backend(lost_pid, 10_000)))
     monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
@@ -33,7 +38,9 @@ def test_idle_connection_that_was_lost_is_replaced(engine, monkeypatch):
     assert get_backend_pid(engine) != lost_pid
 
 
-def test_recently_used_connection_is_not_pinged(engine, database_url, monkeypatch):
+def test_recently_used_connection_is_not_pinged(
+    engine: Engine, database_url: URL, monkeypatch: pytest.MonkeyPatch
+) -> None:
     monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 3600)
     pid = get_backend_pid(engine)
 
@@ -41,7 +48,7 @@ def test_recently_used_connection_is_not_pinged(engine, database_url, monkeypatc
         assert read_last_query(database_url, pid) == "ROLLBACK"
 
 
-def test_connection_has_transactions_again_after_a_route_without_one(client):
+def test_connection_has_transactions_again_after_a_route_without_one(client: FlaskClient) -> None:
     client.get("/listings?lat=0&lng=0", headers=build_auth_headers(create_user()))
 
     assert not db.session.connection().connection.dbapi_connection.autocommit

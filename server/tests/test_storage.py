@@ -3,6 +3,8 @@
 import subprocess
 from collections.abc import Iterator
 from dataclasses import replace
+from pathlib import Path
+from typing import Any
 
 import pytest
 from alembic.autogenerate import compare_metadata
@@ -12,7 +14,9 @@ from flask_migrate import downgrade, upgrade
 from sqlalchemy import URL, inspect
 
 from lastloaf.app import init_database
+from lastloaf.config import Config
 from lastloaf.database import db
+from lastloaf.gateways import Gateways
 from lastloaf.orders.models import OrderStatus
 from lastloaf.reports.commands import audit_orders
 from tests.databases import create_temporary_database
@@ -26,7 +30,7 @@ def empty_database_url() -> Iterator[URL]:
 
 
 @pytest.fixture
-def storage_app(config, gateways, empty_database_url) -> Iterator[Flask]:
+def storage_app(config: Config, gateways: Gateways, empty_database_url: URL) -> Iterator[Flask]:
     """An application on the empty database, without the extensions that are process-wide."""
     app = Flask(__name__)
     app.extensions.update(
@@ -38,7 +42,7 @@ def storage_app(config, gateways, empty_database_url) -> Iterator[Flask]:
         db.engine.dispose()
 
 
-def list_schema_differences() -> list:
+def list_schema_differences() -> list[Any]:
     with db.engine.connect() as connection:
         context = MigrationContext.configure(connection, opts={"compare_server_default": True})
         return compare_metadata(context, db.metadata)
@@ -56,7 +60,9 @@ def format_libpq_url(url: URL) -> str:
 
 
 @pytest.fixture
-def restored_app(storage_app, database_url, empty_database_url, tmp_path) -> Flask:
+def restored_app(
+    storage_app: Flask, database_url: URL, empty_database_url: URL, tmp_path: Path
+) -> Flask:
     """Orders in every status, dumped and restored as docs/deployment.md describes."""
     for status in OrderStatus:
         create_order_in_status(status)
@@ -71,11 +77,11 @@ def restored_app(storage_app, database_url, empty_database_url, tmp_path) -> Fla
     return storage_app
 
 
-def test_migrations_match_the_models():
+def test_migrations_match_the_models() -> None:
     assert list_schema_differences() == []
 
 
-def test_downgrade_removes_every_table_and_sequence(storage_app):
+def test_downgrade_removes_every_table_and_sequence(storage_app: Flask) -> None:
     with storage_app.app_context():
         upgrade()
 
@@ -85,7 +91,7 @@ def test_downgrade_removes_every_table_and_sequence(storage_app):
         assert inspector.get_table_names() + inspector.get_sequence_names() == ["alembic_version"]
 
 
-def test_upgrade_works_after_a_downgrade(storage_app):
+def test_upgrade_works_after_a_downgrade(storage_app: Flask) -> None:
     with storage_app.app_context():
         upgrade()
         downgrade(revision="base")
@@ -95,14 +101,14 @@ def test_upgrade_works_after_a_downgrade(storage_app):
         assert list_schema_differences() == []
 
 
-def test_restored_dump_has_every_row(restored_app):
+def test_restored_dump_has_every_row(restored_app: Flask) -> None:
     expected_rows = read_rows()
 
     with restored_app.app_context():
         assert read_rows() == expected_rows
 
 
-def test_restored_dump_passes_the_audit(restored_app):
+def test_restored_dump_passes_the_audit(restored_app: Flask) -> None:
     with restored_app.app_context():
         result = restored_app.test_cli_runner().invoke(audit_orders)
 

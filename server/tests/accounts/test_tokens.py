@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import jwt
 import pytest
+from flask.testing import FlaskClient
+from time_machine import TimeMachineFixture
 
 from lastloaf.accounts.models import Role
 from lastloaf.database import db, get_current_time
@@ -10,18 +12,18 @@ from tests.accounts.helpers import build_session_headers
 
 
 @pytest.mark.parametrize("header", ["", "Bearer", "Bearer a.b.c", "Bearer é", "Basic YTpi"])
-def test_malformed_authorization_is_refused(client, header):
+def test_malformed_authorization_is_refused(client: FlaskClient, header: str) -> None:
     assert client.get("/me", headers={"Authorization": header}).status_code == 401
 
 
-def test_token_expires_after_30_days(client, time_machine):
+def test_token_expires_after_30_days(client: FlaskClient, time_machine: TimeMachineFixture) -> None:
     headers = build_auth_headers(create_user())
     time_machine.move_to(get_current_time() + timedelta(days=30))
 
     assert client.get("/me", headers=headers).status_code == 401
 
 
-def test_refresh_extends_the_session(client, time_machine):
+def test_refresh_extends_the_session(client: FlaskClient, time_machine: TimeMachineFixture) -> None:
     headers = build_auth_headers(create_user())
     time_machine.move_to(get_current_time() + timedelta(days=29))
     refreshed_headers = build_session_headers(client.post("/auth/refresh", headers=headers))
@@ -30,7 +32,7 @@ def test_refresh_extends_the_session(client, time_machine):
     assert client.get("/me", headers=refreshed_headers).status_code == 200
 
 
-def test_refreshed_token_has_the_current_roles(client):
+def test_refreshed_token_has_the_current_roles(client: FlaskClient) -> None:
     user = create_user()
     headers = build_auth_headers(user)
     user.grant_role(Role.OPERATOR)

@@ -4,8 +4,11 @@ from dataclasses import replace
 from unittest.mock import patch
 
 import pytest
+from flask import Flask
+from flask.testing import FlaskClient
 from sqlalchemy.exc import OperationalError
 
+from lastloaf.config import Config
 from lastloaf.database import db
 
 
@@ -16,11 +19,17 @@ def refusing_port() -> Iterator[int]:
         yield bound_socket.getsockname()[1]
 
 
-def test_ready_when_both_services_respond(client):
+def test_ready_when_both_services_respond(client: FlaskClient) -> None:
     assert client.get("/ready").status_code == 204
 
 
-def test_not_ready_without_redis(app, client, config, refusing_port, monkeypatch):
+def test_not_ready_without_redis(
+    app: Flask,
+    client: FlaskClient,
+    config: Config,
+    refusing_port: int,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
     redis_url = f"redis://127.0.0.1:{refusing_port}/0"
     monkeypatch.setitem(app.extensions, "config", replace(config, redis_url=redis_url))
 
@@ -30,7 +39,7 @@ def test_not_ready_without_redis(app, client, config, refusing_port, monkeypatch
     assert response.json["details"] == {"postgresql": True, "redis": False}
 
 
-def test_not_ready_without_postgresql(client):
+def test_not_ready_without_postgresql(client: FlaskClient) -> None:
     with patch.object(db.engine, "connect", side_effect=OperationalError("", {}, OSError())):
         response = client.get("/ready")
 

@@ -1,8 +1,14 @@
 """Every documented field of a valid request, set in turn to values at the ends of its type."""
 
+from collections.abc import Iterator
+from typing import Any
+
 import pytest
+from flask import Flask
+from flask.testing import FlaskClient
 
 from tests.contract.access_rules import choose_actor
+from tests.contract.marketplace import Marketplace
 from tests.contract.operations import (
     IDEMPOTENCY_HEADERS,
     OPENAPI,
@@ -27,14 +33,14 @@ VALIDATING_OPERATION_IDS = [
 ]
 
 
-def resolve_schema(schema):
+def resolve_schema(schema: dict[str, Any]) -> dict[str, Any]:
     if options := schema.get("anyOf") or schema.get("allOf"):
         return resolve_schema(options[0])
     name = schema.get("$ref", "").rpartition("/")[2]
     return OPENAPI["components"]["schemas"].get(name, schema)
 
 
-def generate_variants(schema, valid_value):
+def generate_variants(schema: dict[str, Any], valid_value: Any) -> Iterator[object]:
     """Yield copies of `valid_value` in which one field, at any depth, is extreme."""
     schema = resolve_schema(schema)
     types = schema.get("type", [])
@@ -49,7 +55,7 @@ def generate_variants(schema, valid_value):
             yield valid_fields | {name: value}
 
 
-def generate_requests(operation_id, marketplace):
+def generate_requests(operation_id: str, marketplace: Marketplace) -> Iterator[dict[str, Any]]:
     definition = OPERATIONS[operation_id].definition
     query_fields = {
         parameter["name"]: parameter["schema"]
@@ -66,12 +72,18 @@ def generate_requests(operation_id, marketplace):
 
 
 @pytest.mark.parametrize("operation_id", VALIDATING_OPERATION_IDS)
-def test_extreme_value_is_no_server_error(app, client, marketplace, operation_id, monkeypatch):
+def test_extreme_value_is_no_server_error(
+    app: Flask,
+    client: FlaskClient,
+    marketplace: Marketplace,
+    operation_id: str,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
     operation = OPERATIONS[operation_id]
     path = operation.path.format_map(build_path_parameters(marketplace))
 
-    def get_status(arguments):
+    def get_status(arguments: dict[str, Any]) -> int:
         headers = marketplace.build_headers(choose_actor(operation_id)) | IDEMPOTENCY_HEADERS
         return client.open(path, method=operation.method, headers=headers, **arguments).status_code
 

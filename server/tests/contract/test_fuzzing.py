@@ -5,13 +5,19 @@ request. Ids in the path are real, and the caller is allowed to use them.
 """
 
 import os
+from typing import Any
 
 import pytest
 import schemathesis
+from flask import Flask
+from flask.testing import FlaskClient
 from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
+from hypothesis.strategies._internal.core import DataObject
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
+from schemathesis.generation.case import Case
+from schemathesis.schemas import APIOperation
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
     response_schema_conformance,
@@ -19,6 +25,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from tests.contract.access_rules import choose_actor
+from tests.contract.marketplace import Marketplace
 from tests.contract.operations import (
     OPENAPI,
     OPERATIONS,
@@ -40,12 +47,14 @@ SCHEMA = schemathesis.openapi.from_dict(
 )
 
 
-def list_generation_modes(operation):
+def list_generation_modes(operation: APIOperation) -> list[GenerationMode]:
     has_input = operation.query or operation.body
     return list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
 
 
-def mix_fields(data, valid_fields, generated_fields):
+def mix_fields(
+    data: DataObject, valid_fields: dict[str, Any] | None, generated_fields: object
+) -> object:
     if not (valid_fields and isinstance(generated_fields, dict) and generated_fields):
         return generated_fields
     names = data.draw(st.sets(st.sampled_from(list(generated_fields)), max_size=2))
@@ -53,7 +62,9 @@ def mix_fields(data, valid_fields, generated_fields):
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS)
-def test_response_is_no_server_error_and_matches_its_schema(app, client, marketplace, operation_id):
+def test_response_is_no_server_error_and_matches_its_schema(
+    app: Flask, client: FlaskClient, marketplace: Marketplace, operation_id: str
+) -> None:
     operation = SCHEMA.find_operation_by_id(operation_id)
     real_ids = {
         name: value
@@ -73,7 +84,7 @@ def test_response_is_no_server_error_and_matches_its_schema(app, client, marketp
         suppress_health_check=list(HealthCheck),
     )
     @given(case=cases, data=st.data())
-    def check_case(case, data):
+    def check_case(case: Case, data: DataObject) -> None:
         case.path_parameters |= real_ids
         if data.draw(st.integers(0, 3)) < 3:
             case.query = mix_fields(data, build_queries().get(operation_id), case.query)

@@ -3,6 +3,8 @@
 from io import BytesIO, RawIOBase
 
 import pytest
+from flask.testing import FlaskClient
+from werkzeug.test import TestResponse
 
 from lastloaf.app import MAX_JSON_BODY_BYTES
 from lastloaf.listings.photo_routes import MAX_PHOTO_BYTES
@@ -18,13 +20,15 @@ class EndlessStream(RawIOBase):
         self.prefix = BytesIO(prefix)
         self.byte_count = 0
 
-    def readinto(self, buffer) -> int:
+    def readinto(self, buffer: bytearray) -> int:
         buffer[:] = self.prefix.read(len(buffer)).ljust(len(buffer), b"a")
         self.byte_count += len(buffer)
         return len(buffer)
 
 
-def post_stream(client, path, content_type, stream, **environ):
+def post_stream(
+    client: FlaskClient, path: str, content_type: str, stream: EndlessStream, **environ: str
+) -> TestResponse:
     return client.post(
         path,
         content_type=content_type,
@@ -46,7 +50,9 @@ OVERSIZED_REQUESTS = pytest.mark.parametrize(
 
 
 @OVERSIZED_REQUESTS
-def test_body_declared_too_large_is_refused_unread(client, path, content_type, prefix, limit):
+def test_body_declared_too_large_is_refused_unread(
+    client: FlaskClient, path: str, content_type: str, prefix: bytes, limit: int
+) -> None:
     stream = EndlessStream(prefix)
 
     response = post_stream(client, path, content_type, stream, CONTENT_LENGTH=str(2 * limit))
@@ -55,7 +61,9 @@ def test_body_declared_too_large_is_refused_unread(client, path, content_type, p
 
 
 @OVERSIZED_REQUESTS
-def test_chunked_body_is_refused_at_the_limit(client, path, content_type, prefix, limit):
+def test_chunked_body_is_refused_at_the_limit(
+    client: FlaskClient, path: str, content_type: str, prefix: bytes, limit: int
+) -> None:
     stream = EndlessStream(prefix)
 
     response = post_stream(client, path, content_type, stream, HTTP_TRANSFER_ENCODING="chunked")
@@ -79,7 +87,7 @@ def test_chunked_body_is_refused_at_the_limit(client, path, content_type, prefix
     ids=["deep", "long number", "nested", "nan", "surrogate key", "binary", "array", "null"],
 )
 @pytest.mark.parametrize("path", ["/auth/login", "/support/threads"])
-def test_pathological_json_is_a_client_error(client, path, body):
+def test_pathological_json_is_a_client_error(client: FlaskClient, path: str, body: bytes) -> None:
     headers = build_auth_headers(create_user())
 
     response = client.post(path, data=body, content_type="application/json", headers=headers)
@@ -88,5 +96,5 @@ def test_pathological_json_is_a_client_error(client, path, body):
 
 
 @pytest.mark.parametrize(("limit", "expected_status"), [(100, 200), (101, 422), (0, 422)])
-def test_page_size_is_limited(client, limit, expected_status):
+def test_page_size_is_limited(client: FlaskClient, limit: int, expected_status: int) -> None:
     assert get_nearby(client, limit=limit).status_code == expected_status

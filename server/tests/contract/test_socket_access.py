@@ -1,4 +1,7 @@
+from collections.abc import Callable
+
 import pytest
+from flask.testing import FlaskClient
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from lastloaf.database import db
@@ -8,28 +11,28 @@ from lastloaf.notifications.socket_push import SocketPushGateway
 from lastloaf.payments.payouts import sync_payouts
 from lastloaf.stores.models import StoreStatus
 from tests.contract.access_rules import SIGNED_OUT_ACTORS
-from tests.contract.marketplace import Actor
+from tests.contract.marketplace import Actor, Marketplace
 from tests.contract.operations import send_request
-from tests.socket_fixtures import PUSH_MESSAGE, list_pending_event_names
+from tests.socket_fixtures import PUSH_MESSAGE, RecordingClient, list_pending_event_names
 
 DEVICE_TOKEN = "phone"
 
 
-def confirm_order(client, marketplace):
+def confirm_order(client: FlaskClient, marketplace: Marketplace) -> None:
     send_request(client, marketplace, "confirmOrder", Actor.OPERATOR)
 
 
-def send_message(client, marketplace):
+def send_message(client: FlaskClient, marketplace: Marketplace) -> None:
     send_request(client, marketplace, "sendMessage", Actor.BUYER)
 
 
-def activate_store(client, marketplace):
+def activate_store(client: FlaskClient, marketplace: Marketplace) -> None:
     marketplace.store.status = StoreStatus.DRAFT
     db.session.commit()
     sync_payouts(marketplace.store)
 
 
-def push_to_buyer(client, marketplace):
+def push_to_buyer(client: FlaskClient, marketplace: Marketplace) -> None:
     SocketPushGateway().register(marketplace.order.buyer_id, DEVICE_TOKEN)
     SocketPushGateway().send(marketplace.order.buyer_id, PUSH_MESSAGE)
 
@@ -42,7 +45,7 @@ TRIGGERS_AND_RECIPIENTS = {
 }
 
 
-def test_server_handles_no_client_event():
+def test_server_handles_no_client_event() -> None:
     handlers = socketio.server.handlers
 
     assert {name: set(events) for name, events in handlers.items()} == {
@@ -51,13 +54,20 @@ def test_server_handles_no_client_event():
 
 
 @pytest.mark.parametrize("actor", SIGNED_OUT_ACTORS)
-def test_signed_out_actor_cannot_connect(connect_socket, marketplace, actor):
+def test_signed_out_actor_cannot_connect(
+    connect_socket: Callable[[object], RecordingClient], marketplace: Marketplace, actor: Actor
+) -> None:
     with pytest.raises(SocketConnectionError, match="namespaces failed"):
         connect_socket({"token": marketplace.get_token(actor)})
 
 
 @pytest.mark.parametrize("event", SocketEvent)
-def test_event_reaches_only_its_recipients(client, connect_user, marketplace, event):
+def test_event_reaches_only_its_recipients(
+    client: FlaskClient,
+    connect_user: Callable[..., RecordingClient],
+    marketplace: Marketplace,
+    event: SocketEvent,
+) -> None:
     trigger_event, expected_recipients = TRIGGERS_AND_RECIPIENTS[event]
     # Everyone presents the buyer's device token.
     sockets = {actor: connect_user(user, DEVICE_TOKEN) for actor, user in marketplace.users.items()}

@@ -1,9 +1,11 @@
 """Retries and timeouts, against a server that gives scripted responses."""
 
 import threading
+from collections.abc import Iterator
 
 import pytest
 from flask import Flask, request
+from flask.typing import ResponseReturnValue
 
 from dev.live_stack.processes import HOST, find_free_port
 from lastloaf.gateways.payment import PaymentProcessorUnavailableError, PaymentRequestRejectedError
@@ -14,25 +16,25 @@ SUCCESS = ({"id": "pi_1"}, 200)
 
 
 class ScriptedProcessor:
-    def __init__(self):
+    def __init__(self) -> None:
         self.responses = []
         self.idempotency_keys = []
         self.retry_delays = []
         self.url = ""
 
-    def handle_request(self):
+    def handle_request(self) -> ResponseReturnValue:
         self.idempotency_keys.append(request.headers["Idempotency-Key"])
         response = self.responses.pop(0)
         return response() if callable(response) else response
 
-    def send_request(self, *responses):
+    def send_request(self, *responses: object) -> dict[str, str]:
         self.responses = list(responses)
         client = StripeHttpClient(self.url, "secret-key", self.retry_delays.append)
         return client.post("/v1/objects", {}, "key")
 
 
 @pytest.fixture
-def processor():
+def processor() -> Iterator[ScriptedProcessor]:
     processor = ScriptedProcessor()
     app = Flask(__name__)
     app.post("/v1/objects")(processor.handle_request)
@@ -40,7 +42,9 @@ def processor():
         yield processor
 
 
-def test_request_goes_through_the_environments_proxy(processor, monkeypatch):
+def test_request_goes_through_the_environments_proxy(
+    processor: ScriptedProcessor, monkeypatch: pytest.MonkeyPatch
+) -> None:
     monkeypatch.setenv("http_proxy", processor.url)
     monkeypatch.setenv("no_proxy", "")
     processor.url = f"http://{HOST}:{find_free_port()}"
@@ -59,17 +63,19 @@ def test_request_goes_through_the_environments_proxy(processor, monkeypatch):
         ({}, 400, {"Stripe-Should-Retry": "true"}),
     ],
 )
-def test_transient_failure_is_retried_with_the_same_key(processor, response):
+def test_transient_failure_is_retried_with_the_same_key(
+    processor: ScriptedProcessor, response: ResponseReturnValue
+) -> None:
     assert processor.send_request(response, SUCCESS) == {"id": "pi_1"}
     assert processor.idempotency_keys == ["key", "key"]
 
 
-def test_processor_can_forbid_a_retry(processor):
+def test_processor_can_forbid_a_retry(processor: ScriptedProcessor) -> None:
     with pytest.raises(PaymentProcessorUnavailableError):
         processor.send_request(({}, 500, {"Stripe-Should-Retry": "false"}), SUCCESS)
 
 
-def test_retries_back_off_and_end(processor):
+def test_retries_back_off_and_end(processor: ScriptedProcessor) -> None:
     with pytest.raises(PaymentProcessorUnavailableError):
         processor.send_request(({}, 503), ({}, 503), ({}, 503), SUCCESS)
 
@@ -77,11 +83,13 @@ def test_retries_back_off_and_end(processor):
     assert 0 < first_delay <= second_delay
 
 
-def test_unanswered_request_times_out(processor, monkeypatch):
+def test_unanswered_request_times_out(
+    processor: ScriptedProcessor, monkeypatch: pytest.MonkeyPatch
+) -> None:
     monkeypatch.setattr("lastloaf.gateways.payment_stripe_http.READ_TIMEOUT_SECONDS", 0.05)
     test_finished = threading.Event()
 
-    def wait_for_test_end():
+    def wait_for_test_end() -> ResponseReturnValue:
         test_finished.wait()
         return SUCCESS
 
@@ -90,12 +98,12 @@ def test_unanswered_request_times_out(processor, monkeypatch):
     test_finished.set()
 
 
-def test_invalid_key_is_an_outage_rather_than_a_rejection(processor):
+def test_invalid_key_is_an_outage_rather_than_a_rejection(processor: ScriptedProcessor) -> None:
     with pytest.raises(PaymentProcessorUnavailableError):
         processor.send_request(({"error": {"type": "invalid_request_error"}}, 401))
 
 
-def test_error_message_omits_the_embedded_intent(processor):
+def test_error_message_omits_the_embedded_intent(processor: ScriptedProcessor) -> None:
     error = {"type": "card_error", "payment_intent": {"client_secret": "pi_1_secret_2"}}
 
     with pytest.raises(PaymentRequestRejectedError) as error_info:

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from typing import Any
 
 import pytest
+from flask.testing import FlaskClient
 
 from lastloaf.database import get_current_time
-from lastloaf.listings.models import ListingStatus
+from lastloaf.listings.models import Listing, ListingStatus
 from lastloaf.listings.signals import allergens_added
 from tests.accounts.factories import build_auth_headers
 from tests.listings.factories import create_listing
@@ -14,11 +16,11 @@ from tests.stores.factories import create_store
 SOLD_OUT = {"status": ListingStatus.SOLD_OUT, "quantity_left": 0}
 
 
-def create_started_listing(**columns):
+def create_started_listing(**columns: Any) -> Listing:
     return create_listing(pickup_start=get_current_time() - timedelta(minutes=30), **columns)
 
 
-def delete_listing(client, listing):
+def delete_listing(client: FlaskClient, listing: Listing) -> None:
     client.delete(f"/listings/{listing.id}", headers=build_auth_headers(listing.store.owner))
 
 
@@ -30,7 +32,9 @@ def delete_listing(client, listing):
         (ListingStatus.PAUSED, {"status": "active"}),
     ],
 )
-def test_listing_can_change_after_its_window_opens(client, status, changes):
+def test_listing_can_change_after_its_window_opens(
+    client: FlaskClient, status: ListingStatus, changes: dict[str, Any]
+) -> None:
     listing = create_started_listing(status=status)
 
     response = patch_listing(
@@ -40,13 +44,13 @@ def test_listing_can_change_after_its_window_opens(client, status, changes):
     assert changes.items() <= response.json.items()
 
 
-def test_changed_pickup_start_needs_15_minutes(client):
+def test_changed_pickup_start_needs_15_minutes(client: FlaskClient) -> None:
     response = patch_listing(client, create_listing(), pickupStart=format_time_in(minutes=10))
 
     assert response.json["fields"] == {"pickupStart": "pickupTooSoon"}
 
 
-def test_publishing_a_draft_needs_15_minutes(client):
+def test_publishing_a_draft_needs_15_minutes(client: FlaskClient) -> None:
     listing = create_started_listing(status=ListingStatus.DRAFT)
 
     response = patch_listing(client, listing, status="active")
@@ -54,13 +58,13 @@ def test_publishing_a_draft_needs_15_minutes(client):
     assert response.json["fields"] == {"pickupStart": "pickupTooSoon"}
 
 
-def test_edited_price_is_compared_with_the_stored_original(client):
+def test_edited_price_is_compared_with_the_stored_original(client: FlaskClient) -> None:
     response = patch_listing(client, create_listing(original_price_cents=1000), priceCents=1000)
 
     assert response.json["fields"] == {"priceCents": "priceNotBelowOriginal"}
 
 
-def test_refused_edit_changes_nothing(client):
+def test_refused_edit_changes_nothing(client: FlaskClient) -> None:
     listing = create_listing(title="Rye loaf")
 
     patch_listing(client, listing, title="Spelt loaf", priceCents=5000)
@@ -77,7 +81,9 @@ def test_refused_edit_changes_nothing(client):
         (ListingStatus.EXPIRED, "active"),
     ],
 )
-def test_forbidden_status_change_is_a_conflict(client, status, requested_status):
+def test_forbidden_status_change_is_a_conflict(
+    client: FlaskClient, status: ListingStatus, requested_status: str
+) -> None:
     response = patch_listing(client, create_listing(status=status), status=requested_status)
 
     assert get_error(response) == (409, "invalidListingStatus")
@@ -92,7 +98,12 @@ def test_forbidden_status_change_is_a_conflict(client, status, requested_status)
         ({"quantity_left": 0, "status": ListingStatus.PAUSED}, 6, (1, "paused")),
     ],
 )
-def test_quantity_edit_applies_the_difference(client, columns, quantity_total, expected_state):
+def test_quantity_edit_applies_the_difference(
+    client: FlaskClient,
+    columns: dict[str, Any],
+    quantity_total: int,
+    expected_state: tuple[int, str],
+) -> None:
     listing = create_listing(quantity_total=5, **columns)
 
     response = patch_listing(client, listing, quantityTotal=quantity_total)
@@ -100,7 +111,7 @@ def test_quantity_edit_applies_the_difference(client, columns, quantity_total, e
     assert (response.json["quantityLeft"], response.json["status"]) == expected_state
 
 
-def test_quantity_cannot_go_below_the_quantity_sold(client):
+def test_quantity_cannot_go_below_the_quantity_sold(client: FlaskClient) -> None:
     listing = create_listing(quantity_total=5, quantity_left=2)
 
     response = patch_listing(client, listing, quantityTotal=2)
@@ -108,13 +119,13 @@ def test_quantity_cannot_go_below_the_quantity_sold(client):
     assert response.json["fields"] == {"quantityTotal": "belowQuantitySold"}
 
 
-def test_resuming_without_stock_gives_sold_out(client):
+def test_resuming_without_stock_gives_sold_out(client: FlaskClient) -> None:
     listing = create_listing(status=ListingStatus.PAUSED, quantity_left=0)
 
     assert patch_listing(client, listing, status="active").json["status"] == "soldOut"
 
 
-def test_default_available_until_follows_pickup_end(client):
+def test_default_available_until_follows_pickup_end(client: FlaskClient) -> None:
     listing = patch_listing(client, create_listing(), pickupEnd=format_time_in(hours=2)).json
 
     assert listing["availableUntil"] == listing["pickupEnd"]
@@ -131,7 +142,13 @@ def test_default_available_until_follows_pickup_end(client):
         ({"status": ListingStatus.PAUSED}, {"status": "active"}, []),
     ],
 )
-def test_edit_is_announced(client, announced_reasons, columns, changes, expected_reasons):
+def test_edit_is_announced(
+    client: FlaskClient,
+    announced_reasons: list[str],
+    columns: dict[str, Any],
+    changes: dict[str, Any],
+    expected_reasons: list[str],
+) -> None:
     patch_listing(client, create_listing(**columns), **changes)
 
     assert announced_reasons == expected_reasons
@@ -148,7 +165,9 @@ def test_edit_is_announced(client, announced_reasons, columns, changes, expected
     ],
     ids=["contains", "raised", "may contain", "lowered", "unchanged"],
 )
-def test_added_allergens_are_signalled(client, changes, expected_allergens):
+def test_added_allergens_are_signalled(
+    client: FlaskClient, changes: dict[str, Any], expected_allergens: list[str]
+) -> None:
     listing = create_listing(allergens=["milk"], may_contain_allergens=["nuts"])
     added_allergens = []
 
@@ -159,7 +178,7 @@ def test_added_allergens_are_signalled(client, changes, expected_allergens):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_other_operator_cannot_change_a_listing(client, method):
+def test_other_operator_cannot_change_a_listing(client: FlaskClient, method: str) -> None:
     headers = build_auth_headers(create_store().owner)
 
     response = client.open(
@@ -169,7 +188,7 @@ def test_other_operator_cannot_change_a_listing(client, method):
     assert response.status_code == 404
 
 
-def test_deleted_listing_is_not_found(client):
+def test_deleted_listing_is_not_found(client: FlaskClient) -> None:
     listing = create_listing()
 
     delete_listing(client, listing)
@@ -181,7 +200,9 @@ def test_deleted_listing_is_not_found(client):
     ("group", "expected_statuses"),
     [("current", ["active", "paused", "soldOut"]), ("drafts", ["draft"]), ("ended", ["expired"])],
 )
-def test_owner_lists_a_group_without_deleted_listings(client, group, expected_statuses):
+def test_owner_lists_a_group_without_deleted_listings(
+    client: FlaskClient, group: str, expected_statuses: list[str]
+) -> None:
     store = create_store()
     for status in ListingStatus:
         create_listing(store, status=status)

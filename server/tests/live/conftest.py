@@ -3,15 +3,20 @@
 from collections.abc import Iterator
 
 import pytest
+from flask import Flask
 
 from dev.live_stack.stack import LiveStack
+from dev.sandbox.client import SandboxClient
+from lastloaf.config import Config
 from tests.live.client import LiveClient
 from tests.live.synchronization import wait_for_outbox
 from tests.reports.helpers import list_audit_findings
 
 
 @pytest.fixture(scope="package")
-def stack(app, config, tmp_path_factory) -> Iterator[LiveStack]:
+def stack(
+    app: Flask, config: Config, tmp_path_factory: pytest.TempPathFactory
+) -> Iterator[LiveStack]:
     settings = {
         "SECRET_KEY": config.secret_key,
         "PAYMENT_API_URL": config.payment_api_url,
@@ -24,7 +29,9 @@ def stack(app, config, tmp_path_factory) -> Iterator[LiveStack]:
 
 
 @pytest.fixture
-def live_client(stack, app_context, sandbox) -> Iterator[LiveClient]:
+def live_client(
+    stack: LiveStack, app_context: None, sandbox: SandboxClient
+) -> Iterator[LiveClient]:
     """A client of the live server. Its test also fails unless the audit is clean afterwards."""
     yield LiveClient(stack.api_url)
     wait_for_outbox()

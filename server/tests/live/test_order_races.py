@@ -1,10 +1,14 @@
+from collections.abc import Callable
+
 import pytest
 
 from dev.sandbox.cards import FAILING_REFUND_CARD
+from dev.sandbox.client import SandboxClient
 from lastloaf.orders.cancellation import cancel_order
 from lastloaf.payments.refund_delivery import sync_refund
 from tests.accounts.factories import create_agent
 from tests.listings.factories import create_listing
+from tests.live.client import DeferredRequest, LiveClient
 from tests.live.synchronization import list_status_codes, run_race, wait_for_outbox
 from tests.orders.factories import create_order_in_status, create_paid_order
 from tests.orders.helpers import (
@@ -24,8 +28,11 @@ from tests.orders.helpers import (
     [(post_cancel, post_confirm, "cancelled"), (post_confirm, post_cancel, "confirmed")],
 )
 def test_only_the_first_of_cancel_and_confirm_wins(
-    live_client, first_action, second_action, expected_status
-):
+    live_client: LiveClient,
+    first_action: Callable[..., DeferredRequest],
+    second_action: Callable[..., DeferredRequest],
+    expected_status: str,
+) -> None:
     order = create_paid_order()
 
     responses = run_race(order, first_action(live_client, order), second_action(live_client, order))
@@ -34,7 +41,7 @@ def test_only_the_first_of_cancel_and_confirm_wins(
     assert [event.status for event in order.timeline] == ["pendingPayment", "paid", expected_status]
 
 
-def test_second_verification_reports_already_collected(live_client):
+def test_second_verification_reports_already_collected(live_client: LiveClient) -> None:
     order = create_order_in_status("ready")
 
     first, second = run_race(order, *[post_verify(live_client, order)] * 2)
@@ -54,8 +61,11 @@ def test_second_verification_reports_already_collected(live_client):
     ],
 )
 def test_concurrent_refunds_return_each_unit_once(
-    live_client, first_action, second_action, expected_amounts
-):
+    live_client: LiveClient,
+    first_action: Callable[..., DeferredRequest],
+    second_action: Callable[..., DeferredRequest],
+    expected_amounts: list[int],
+) -> None:
     order = create_paid_order(create_listing(price_cents=400), quantity=2)
 
     run_race(order, first_action(live_client, order), second_action(live_client, order))
@@ -64,7 +74,9 @@ def test_concurrent_refunds_return_each_unit_once(
     assert list_processor_refund_amounts(order) == expected_amounts
 
 
-def test_failed_refund_is_sent_again_only_once(live_client, sandbox):
+def test_failed_refund_is_sent_again_only_once(
+    live_client: LiveClient, sandbox: SandboxClient
+) -> None:
     order = cancel_order(create_paid_order(card=FAILING_REFUND_CARD))
     sandbox.settle_refunds()
     sync_refund(order.refunds[0].processor_refund_id)

@@ -2,8 +2,9 @@ from collections import Counter
 
 import pytest
 
-from lastloaf.listings.models import ListingStatus
+from lastloaf.listings.models import Listing, ListingStatus
 from tests.listings.factories import create_listing
+from tests.live.client import DeferredRequest, LiveClient
 from tests.live.synchronization import (
     list_status_codes,
     run_race,
@@ -19,8 +20,8 @@ from tests.orders.helpers import list_processor_refund_amounts, post_cancel, pos
     ("buyer_count", "quantity", "paid_count", "quantity_left"), [(50, 1, 5, 0), (10, 2, 2, 1)]
 )
 def test_last_five_units_are_sold_once_and_the_other_buyers_refunded(
-    live_client, buyer_count, quantity, paid_count, quantity_left
-):
+    live_client: LiveClient, buyer_count: int, quantity: int, paid_count: int, quantity_left: int
+) -> None:
     listing = create_listing(quantity_total=5, price_cents=400)
     orders = [create_charged_order({listing: quantity}) for _ in range(buyer_count)]
 
@@ -34,7 +35,7 @@ def test_last_five_units_are_sold_once_and_the_other_buyers_refunded(
     assert listing.quantity_left == quantity_left
 
 
-def test_opposite_carts_do_not_deadlock(live_client):
+def test_opposite_carts_do_not_deadlock(live_client: LiveClient) -> None:
     bread = create_listing(quantity_total=2)
     cake = create_listing(bread.store, quantity_total=2)
     orders = [create_charged_order({bread: 1, cake: 1}), create_charged_order({cake: 1, bread: 1})]
@@ -46,7 +47,7 @@ def test_opposite_carts_do_not_deadlock(live_client):
     assert (bread.quantity_left, cake.quantity_left) == (0, 0)
 
 
-def test_repeated_success_events_pay_an_order_once(live_client):
+def test_repeated_success_events_pay_an_order_once(live_client: LiveClient) -> None:
     listing = create_listing(quantity_total=5)
     order = create_charged_order({listing: 1})
 
@@ -58,12 +59,14 @@ def test_repeated_success_events_pay_an_order_once(live_client):
     assert list_notification_kinds(order.store.owner) == ["newOrder"]
 
 
-def edit_quantity(live_client, listing, quantity_total):
+def edit_quantity(
+    live_client: LiveClient, listing: Listing, quantity_total: int
+) -> DeferredRequest:
     path = f"/listings/{listing.id}"
     return live_client.patch(path, listing.store.owner, quantityTotal=quantity_total)
 
 
-def test_quantity_edit_keeps_a_sale_that_came_first(live_client):
+def test_quantity_edit_keeps_a_sale_that_came_first(live_client: LiveClient) -> None:
     listing = create_listing(quantity_total=5)
     order = create_charged_order({listing: 2})
 
@@ -72,7 +75,7 @@ def test_quantity_edit_keeps_a_sale_that_came_first(live_client):
     assert (order.status, listing.quantity_total, listing.quantity_left) == ("paid", 8, 6)
 
 
-def test_quantity_edit_cannot_go_below_a_sale_that_came_first(live_client):
+def test_quantity_edit_cannot_go_below_a_sale_that_came_first(live_client: LiveClient) -> None:
     listing = create_listing(quantity_total=5)
     order = create_charged_order({listing: 2})
 
@@ -83,7 +86,7 @@ def test_quantity_edit_cannot_go_below_a_sale_that_came_first(live_client):
     assert edit.json()["fields"] == {"quantityTotal": "belowQuantitySold"}
 
 
-def test_sale_is_refunded_when_a_quantity_edit_came_first(live_client):
+def test_sale_is_refunded_when_a_quantity_edit_came_first(live_client: LiveClient) -> None:
     listing = create_listing(quantity_total=5)
     order = create_charged_order({listing: 2})
 
@@ -92,7 +95,7 @@ def test_sale_is_refunded_when_a_quantity_edit_came_first(live_client):
     assert (order.cancel_reason, listing.quantity_left) == ("soldOut", 1)
 
 
-def test_cancellation_restocks_a_listing_that_a_sale_just_emptied(live_client):
+def test_cancellation_restocks_a_listing_that_a_sale_just_emptied(live_client: LiveClient) -> None:
     listing = create_listing(quantity_total=2)
     new_order = create_charged_order({listing: 1})
     paid_order = create_paid_order(listing)

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from operator import attrgetter
+from typing import Any
 
 import pytest
 from flask.testing import FlaskClient
@@ -20,7 +21,11 @@ parametrize_participant = pytest.mark.parametrize(
 
 
 def post_checkout(
-    client: FlaskClient, buyer: User, quantities: Mapping[Listing, int], key: str = "key", **body
+    client: FlaskClient,
+    buyer: User,
+    quantities: Mapping[Listing, int],
+    key: str = "key",
+    **body: Any,
 ) -> TestResponse:
     defaults = {
         "items": [
@@ -35,7 +40,9 @@ def post_checkout(
     return client.post("/orders", json=defaults | body, headers=headers)
 
 
-def post_action(client: FlaskClient, order: Order, action: str, user: User, **body) -> TestResponse:
+def post_action(
+    client: FlaskClient, order: Order, action: str, user: User, **body: Any
+) -> TestResponse:
     return client.post(f"/orders/{order.id}/{action}", json=body, headers=build_auth_headers(user))
 
 
@@ -63,7 +70,7 @@ def post_refund(client: FlaskClient, order: Order) -> TestResponse:
     return post_action(client, order, "refund", create_agent(), reason="Stale bread")
 
 
-def post_verify(client: FlaskClient, order: Order, **body) -> TestResponse:
+def post_verify(client: FlaskClient, order: Order, **body: Any) -> TestResponse:
     return client.post(
         f"/stores/{order.store_id}/verify-pickup",
         json={"code": order.pickup_code} | body,
@@ -76,7 +83,7 @@ def post_missing_item(
     order: Order,
     user: User | None = None,
     item: OrderItem | None = None,
-    **line,
+    **line: Any,
 ) -> TestResponse:
     defaults = {"itemId": (item or order.items[0]).id, "quantity": 1, "refundedQuantity": 0}
     user = user or order.store.owner

@@ -1,3 +1,5 @@
+from typing import Any
+
 import pytest
 from flask.testing import FlaskClient
 
@@ -15,7 +17,7 @@ from tests.orders.factories import (
 
 
 @pytest.fixture
-def listing():
+def listing() -> Listing:
     return create_listing(allergens=["gluten"], may_contain_allergens=["sesame"])
 
 
@@ -31,7 +33,9 @@ def edit_allergens(client: FlaskClient, listing: Listing, **changes: list[str]) 
         ({"allergens": ["gluten", "sesame"], "mayContainAllergens": []}, ["sesame"]),
     ],
 )
-def test_added_allergen_is_shown_on_an_open_order(client, listing, body, expected_allergens):
+def test_added_allergen_is_shown_on_an_open_order(
+    client: FlaskClient, listing: Listing, body: dict[str, Any], expected_allergens: list[str]
+) -> None:
     order = create_paid_order(listing)
 
     edit_allergens(client, listing, **body)
@@ -40,7 +44,7 @@ def test_added_allergen_is_shown_on_an_open_order(client, listing, body, expecte
     assert response.json["items"][0]["addedAllergens"] == expected_allergens
 
 
-def test_added_allergen_notifies_the_buyer(client, listing):
+def test_added_allergen_notifies_the_buyer(client: FlaskClient, listing: Listing) -> None:
     order = create_paid_order(listing)
 
     edit_allergens(client, listing, allergens=["gluten", "nuts"])
@@ -48,7 +52,7 @@ def test_added_allergen_notifies_the_buyer(client, listing):
     assert list_notification_kinds(order.buyer) == ["receipt", "allergenUpdate"]
 
 
-def test_removed_allergen_stays_on_the_order(client, listing):
+def test_removed_allergen_stays_on_the_order(client: FlaskClient, listing: Listing) -> None:
     order = create_paid_order(listing)
 
     edit_allergens(client, listing, allergens=["nuts"])
@@ -56,7 +60,9 @@ def test_removed_allergen_stays_on_the_order(client, listing):
     assert order.items[0].allergens == ["gluten", "nuts"]
 
 
-def test_allergen_that_the_order_already_has_is_not_announced(client, listing):
+def test_allergen_that_the_order_already_has_is_not_announced(
+    client: FlaskClient, listing: Listing
+) -> None:
     order = create_paid_order(listing)
 
     edit_allergens(client, listing, allergens=[])
@@ -65,7 +71,7 @@ def test_allergen_that_the_order_already_has_is_not_announced(client, listing):
     assert list_notification_kinds(order.buyer) == ["receipt"]
 
 
-def test_completed_order_is_unchanged(client, listing):
+def test_completed_order_is_unchanged(client: FlaskClient, listing: Listing) -> None:
     order = create_order_in_status("completed", listing)
 
     edit_allergens(client, listing, allergens=["gluten", "nuts"])
@@ -73,12 +79,14 @@ def test_completed_order_is_unchanged(client, listing):
     assert order.items[0].allergens == ["gluten"]
 
 
-def test_allergen_added_between_checkout_and_payment_reaches_the_order(client, listing):
+def test_allergen_added_between_checkout_and_payment_reaches_the_order(
+    client: FlaskClient, listing: Listing
+) -> None:
     order = create_pending_order(listing)
     edit_allergens(client, listing, allergens=["gluten", "nuts"])
 
     assert pay_order(order).items[0].added_allergens == ["nuts"]
 
 
-def test_undeclared_allergens_stay_undeclared():
+def test_undeclared_allergens_stay_undeclared() -> None:
     assert create_paid_order(create_listing(allergens=None)).items[0].allergens is None

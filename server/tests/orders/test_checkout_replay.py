@@ -1,9 +1,14 @@
 import pytest
+from flask.testing import FlaskClient
 from sqlalchemy import select
+from time_machine import TimeMachineFixture
 
 from dev.sandbox.cards import DECLINED_CARD
+from dev.sandbox.client import SandboxClient
+from lastloaf.accounts.models import User
 from lastloaf.database import db
-from lastloaf.gateways.payment import PaymentStatus
+from lastloaf.gateways.payment import PaymentGateway, PaymentStatus
+from lastloaf.listings.models import Listing
 from lastloaf.orders import checkout
 from lastloaf.orders.cancellation import cancel_order
 from lastloaf.orders.models import Order
@@ -16,12 +21,12 @@ from tests.stores.factories import create_store
 
 
 @pytest.fixture
-def buyer():
+def buyer() -> User:
     return create_user()
 
 
 @pytest.fixture
-def cart():
+def cart() -> dict[Listing, int]:
     return {create_listing(): 1}
 
 
@@ -29,26 +34,28 @@ def get_only_order() -> Order:
     return db.session.scalars(select(Order)).one()
 
 
-def test_replay_returns_the_same_order_and_client_secret(client, buyer, cart):
+def test_replay_returns_the_same_order_and_client_secret(
+    client: FlaskClient, buyer: User, cart: dict[Listing, int]
+) -> None:
     first_response = post_checkout(client, buyer, cart)
 
     assert post_checkout(client, buyer, cart).json == first_response.json
 
 
-def test_key_with_another_body_is_refused(client, buyer):
+def test_key_with_another_body_is_refused(client: FlaskClient, buyer: User) -> None:
     listing = create_listing()
     post_checkout(client, buyer, {listing: 1})
 
     assert get_error(post_checkout(client, buyer, {listing: 2})) == (409, "idempotencyKeyReused")
 
 
-def test_keys_are_scoped_per_buyer(client, cart):
+def test_keys_are_scoped_per_buyer(client: FlaskClient, cart: dict[Listing, int]) -> None:
     first_order = post_checkout(client, create_user(), cart).json["order"]
 
     assert post_checkout(client, create_user(), cart).json["order"]["id"] != first_order["id"]
 
 
-def test_key_is_required(client, buyer):
+def test_key_is_required(client: FlaskClient, buyer: User) -> None:
     body = {"items": [{"listingId": create_listing().id, "quantity": 1}], "expectedTotalCents": 400}
 
     response = client.post("/orders", json=body, headers=build_auth_headers(buyer))
@@ -57,8 +64,8 @@ def test_key_is_required(client, buyer):
 
 
 def test_retry_after_an_unreported_charge_gives_one_charge_and_one_order(
-    client, sandbox, payment_gateway, buyer
-):
+    client: FlaskClient, sandbox: SandboxClient, payment_gateway: PaymentGateway, buyer: User
+) -> None:
     cart = {create_listing(quantity_total=1): 1}
     sandbox.pay(post_checkout(client, buyer, cart).json["payment"]["clientSecret"])
 
@@ -68,7 +75,9 @@ def test_retry_after_an_unreported_charge_gives_one_charge_and_one_order(
     assert len(list(payment_gateway.list_payment_intents())) == 1
 
 
-def test_replay_after_a_decline_offers_no_payment(client, sandbox, buyer, cart):
+def test_replay_after_a_decline_offers_no_payment(
+    client: FlaskClient, sandbox: SandboxClient, buyer: User, cart: dict[Listing, int]
+) -> None:
     sandbox.pay(post_checkout(client, buyer, cart).json["payment"]["clientSecret"], DECLINED_CARD)
 
     response = post_checkout(client, buyer, cart)
@@ -76,14 +85,18 @@ def test_replay_after_a_decline_offers_no_payment(client, sandbox, buyer, cart):
     assert (response.json["order"]["status"], response.json["payment"]) == ("cancelled", None)
 
 
-def test_unreachable_processor_is_a_503(client, sandbox, buyer, cart):
+def test_unreachable_processor_is_a_503(
+    client: FlaskClient, sandbox: SandboxClient, buyer: User, cart: dict[Listing, int]
+) -> None:
     sandbox.set_faults(error_before_rate=1)
 
     assert get_error(post_checkout(client, buyer, cart)) == (503, "paymentProcessorUnavailable")
 
 
 @pytest.mark.parametrize("fault", ["error_before_rate", "error_after_rate"])
-def test_replay_resumes_after_a_processor_failure(client, sandbox, buyer, cart, fault):
+def test_replay_resumes_after_a_processor_failure(
+    client: FlaskClient, sandbox: SandboxClient, buyer: User, cart: dict[Listing, int], fault: str
+) -> None:
     sandbox.set_faults(**{fault: 1}, fault_limit=10)
     post_checkout(client, buyer, cart)
     sandbox.set_faults()
@@ -94,8 +107,12 @@ def test_replay_resumes_after_a_processor_failure(client, sandbox, buyer, cart, 
 
 
 def test_replay_reuses_the_intent_after_a_crash_before_it_was_attached(
-    client, monkeypatch, payment_gateway, buyer, cart
-):
+    client: FlaskClient,
+    monkeypatch: pytest.MonkeyPatch,
+    payment_gateway: PaymentGateway,
+    buyer: User,
+    cart: dict[Listing, int],
+) -> None:
     with monkeypatch.context() as patch:
         patch.setattr(checkout, "attach_payment_intent", lambda order, intent: None)
         post_checkout(client, buyer, cart)
@@ -107,8 +124,8 @@ def test_replay_reuses_the_intent_after_a_crash_before_it_was_attached(
 
 
 def test_intent_is_cancelled_if_its_order_was_cancelled_during_its_creation(
-    client, monkeypatch, buyer, cart
-):
+    client: FlaskClient, monkeypatch: pytest.MonkeyPatch, buyer: User, cart: dict[Listing, int]
+) -> None:
     attach_payment_intent = checkout.attach_payment_intent
     monkeypatch.setattr(
         checkout,
@@ -122,7 +139,9 @@ def test_intent_is_cancelled_if_its_order_was_cancelled_during_its_creation(
     assert get_intent_status(get_only_order()) is PaymentStatus.CANCELED
 
 
-def test_order_is_cancelled_if_the_processor_rejects_its_intent(client, buyer):
+def test_order_is_cancelled_if_the_processor_rejects_its_intent(
+    client: FlaskClient, buyer: User
+) -> None:
     listing = create_listing(create_store(payout_account_id="acct_closed"))
 
     post_checkout(client, buyer, {listing: 1})
@@ -130,7 +149,7 @@ def test_order_is_cancelled_if_the_processor_rejects_its_intent(client, buyer):
     assert get_only_order().cancel_reason == "paymentFailed"
 
 
-def test_concurrent_requests_with_one_key_create_one_order(buyer):
+def test_concurrent_requests_with_one_key_create_one_order(buyer: User) -> None:
     cart = {create_listing().id: 1}
 
     order_ids = run_concurrently(
@@ -140,7 +159,9 @@ def test_concurrent_requests_with_one_key_create_one_order(buyer):
     assert set(order_ids) == {get_only_order().id}
 
 
-def test_replay_after_the_offer_ended_is_refused_before_any_charge(client, buyer, time_machine):
+def test_replay_after_the_offer_ended_is_refused_before_any_charge(
+    client: FlaskClient, buyer: User, time_machine: TimeMachineFixture
+) -> None:
     listing = create_listing()
     post_checkout(client, buyer, {listing: 1})
     time_machine.move_to(listing.available_until)
@@ -148,7 +169,9 @@ def test_replay_after_the_offer_ended_is_refused_before_any_charge(client, buyer
     assert get_error(post_checkout(client, buyer, {listing: 1})) == (409, "cartChanged")
 
 
-def test_replay_returns_the_paid_order_that_took_the_last_unit(client, sandbox, buyer):
+def test_replay_returns_the_paid_order_that_took_the_last_unit(
+    client: FlaskClient, sandbox: SandboxClient, buyer: User
+) -> None:
     cart = {create_listing(quantity_total=1): 1}
     sandbox.pay(post_checkout(client, buyer, cart).json["payment"]["clientSecret"])
 

@@ -1,11 +1,17 @@
-from datetime import timedelta
+from collections.abc import Callable
+from datetime import datetime, timedelta
 
 import pytest
+from celery import Task
+from time_machine import TimeMachineFixture
 
+from dev.sandbox.client import SandboxClient
 from lastloaf.database import db
 from lastloaf.gateways.payment import PaymentStatus
 from lastloaf.orders import deadlines, tasks
+from lastloaf.orders.models import Order
 from lastloaf.orders.payment_sync import sync_payment_intent
+from lastloaf.payments.models import RefundActor
 from tests.listings.factories import create_listing
 from tests.notifications.helpers import list_notification_kinds
 from tests.orders.factories import (
@@ -23,8 +29,8 @@ TWO_HOURS = timedelta(hours=2)
 
 
 @pytest.fixture
-def run_task_at(time_machine):
-    def run_task(task, instant):
+def run_task_at(time_machine: TimeMachineFixture) -> Callable[..., None]:
+    def run_task(task: Task, instant: datetime) -> None:
         time_machine.move_to(instant, tick=False)
         task()
         db.session.expire_all()
@@ -36,7 +42,9 @@ def run_task_at(time_machine):
     ("age", "expected_reason"),
     [(FIFTEEN_MINUTES - SECOND, None), (FIFTEEN_MINUTES, "paymentTimeout")],
 )
-def test_unpaid_order_is_cancelled_after_15_minutes(run_task_at, age, expected_reason):
+def test_unpaid_order_is_cancelled_after_15_minutes(
+    run_task_at: Callable[..., None], age: timedelta, expected_reason: str | None
+) -> None:
     order = create_pending_order()
 
     run_task_at(tasks.cancel_timed_out_orders, order.created_at + age)
@@ -44,7 +52,7 @@ def test_unpaid_order_is_cancelled_after_15_minutes(run_task_at, age, expected_r
     assert order.cancel_reason == expected_reason
 
 
-def test_timed_out_intent_can_no_longer_be_confirmed(run_task_at):
+def test_timed_out_intent_can_no_longer_be_confirmed(run_task_at: Callable[..., None]) -> None:
     order = create_pending_order()
     run_task_at(tasks.cancel_timed_out_orders, order.created_at + FIFTEEN_MINUTES)
 
@@ -53,7 +61,7 @@ def test_timed_out_intent_can_no_longer_be_confirmed(run_task_at):
     assert get_intent_status(order) is PaymentStatus.CANCELED
 
 
-def test_timeout_applies_a_payment_whose_webhook_was_lost(run_task_at):
+def test_timeout_applies_a_payment_whose_webhook_was_lost(run_task_at: Callable[..., None]) -> None:
     order = create_pending_order()
     charge_card(order)
 
@@ -62,7 +70,7 @@ def test_timeout_applies_a_payment_whose_webhook_was_lost(run_task_at):
     assert order.status == "paid"
 
 
-def test_timeout_cancels_an_order_that_has_no_intent(run_task_at):
+def test_timeout_cancels_an_order_that_has_no_intent(run_task_at: Callable[..., None]) -> None:
     order = create_pending_order()
     order.payment_intent_id = None
     db.session.commit()
@@ -72,7 +80,9 @@ def test_timeout_cancels_an_order_that_has_no_intent(run_task_at):
     assert order.status == "cancelled"
 
 
-def test_payment_after_the_timeout_stays_cancelled_and_is_refunded(run_task_at, sandbox):
+def test_payment_after_the_timeout_stays_cancelled_and_is_refunded(
+    run_task_at: Callable[..., None], sandbox: SandboxClient
+) -> None:
     order = create_pending_order(create_listing(price_cents=400))
     sandbox.set_faults(error_before_rate=1)
     run_task_at(tasks.cancel_timed_out_orders, order.created_at + FIFTEEN_MINUTES)
@@ -91,7 +101,9 @@ def test_payment_after_the_timeout_stays_cancelled_and_is_refunded(run_task_at, 
         ("confirmed", THIRTY_MINUTES, 0),
     ],
 )
-def test_unconfirmed_order_reminds_the_operator(run_task_at, status, lead_time, expected_count):
+def test_unconfirmed_order_reminds_the_operator(
+    run_task_at: Callable[..., None], status: str, lead_time: timedelta, expected_count: int
+) -> None:
     order = create_order_in_status(status)
 
     run_task_at(tasks.send_confirmation_reminders, order.pickup_start - lead_time)
@@ -105,8 +117,8 @@ def test_unconfirmed_order_reminds_the_operator(run_task_at, status, lead_time, 
     [("confirmed", SECOND, 0), ("confirmed", timedelta(), 1), ("ready", timedelta(), 0)],
 )
 def test_confirmed_order_reminds_the_operator_at_pickup_start(
-    run_task_at, status, lead_time, expected_count
-):
+    run_task_at: Callable[..., None], status: str, lead_time: timedelta, expected_count: int
+) -> None:
     order = create_order_in_status(status)
 
     run_task_at(tasks.send_ready_reminders, order.pickup_start - lead_time)
@@ -122,7 +134,9 @@ def test_confirmed_order_reminds_the_operator_at_pickup_start(
     ],
     ids=["confirmation", "ready"],
 )
-def test_reminder_is_sent_once(run_task_at, task, status, kind):
+def test_reminder_is_sent_once(
+    run_task_at: Callable[..., None], task: Task, status: str, kind: str
+) -> None:
     order = create_order_in_status(status)
 
     run_task_at(task, order.pickup_start)
@@ -134,7 +148,9 @@ def test_reminder_is_sent_once(run_task_at, task, status, kind):
 @pytest.mark.parametrize(
     ("delay", "expected_status"), [(TWO_HOURS - SECOND, "ready"), (TWO_HOURS, "noShow")]
 )
-def test_ready_order_becomes_a_no_show_without_a_refund(run_task_at, delay, expected_status):
+def test_ready_order_becomes_a_no_show_without_a_refund(
+    run_task_at: Callable[..., None], delay: timedelta, expected_status: str
+) -> None:
     order = create_order_in_status("ready")
 
     run_task_at(tasks.mark_no_shows, order.pickup_end + delay)
@@ -143,7 +159,7 @@ def test_ready_order_becomes_a_no_show_without_a_refund(run_task_at, delay, expe
 
 
 @pytest.mark.parametrize("status", ["paid", "confirmed"])
-def test_unfulfilled_order_is_refunded(run_task_at, status):
+def test_unfulfilled_order_is_refunded(run_task_at: Callable[..., None], status: str) -> None:
     order = create_order_in_status(status, create_listing(price_cents=400))
 
     run_task_at(tasks.refund_unfulfilled_orders, order.pickup_end + TWO_HOURS)
@@ -152,7 +168,9 @@ def test_unfulfilled_order_is_refunded(run_task_at, status):
 
 
 @pytest.mark.parametrize(("status", "delay"), [("paid", TWO_HOURS - SECOND), ("ready", TWO_HOURS)])
-def test_order_that_is_not_unfulfilled_is_not_refunded(run_task_at, status, delay):
+def test_order_that_is_not_unfulfilled_is_not_refunded(
+    run_task_at: Callable[..., None], status: str, delay: timedelta
+) -> None:
     order = create_order_in_status(status)
 
     run_task_at(tasks.refund_unfulfilled_orders, order.pickup_end + delay)
@@ -160,11 +178,13 @@ def test_order_that_is_not_unfulfilled_is_not_refunded(run_task_at, status, dela
     assert order.status == status
 
 
-def test_failing_order_does_not_block_the_others(run_task_at, monkeypatch):
+def test_failing_order_does_not_block_the_others(
+    run_task_at: Callable[..., None], monkeypatch: pytest.MonkeyPatch
+) -> None:
     failing_order, other_order = create_paid_order(), create_paid_order()
     refund_and_notify = deadlines.refund_and_notify
 
-    def refund_or_fail(order, actor):
+    def refund_or_fail(order: Order, actor: RefundActor) -> None:
         if order.id == failing_order.id:
             raise RuntimeError("injected failure")
         refund_and_notify(order, actor)
@@ -176,7 +196,11 @@ def test_failing_order_does_not_block_the_others(run_task_at, monkeypatch):
     assert (failing_order.status, other_order.status) == ("paid", "refunded")
 
 
-def test_slow_run_leaves_the_remaining_orders_to_the_next(run_task_at, monkeypatch, time_machine):
+def test_slow_run_leaves_the_remaining_orders_to_the_next(
+    run_task_at: Callable[..., None],
+    monkeypatch: pytest.MonkeyPatch,
+    time_machine: TimeMachineFixture,
+) -> None:
     orders = [create_pending_order(), create_pending_order()]
     monkeypatch.setattr(
         deadlines, "sync_payment", lambda order: time_machine.shift(deadlines.MAX_RUN_DURATION)

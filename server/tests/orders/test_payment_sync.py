@@ -1,14 +1,19 @@
 import re
 from collections import Counter
+from collections.abc import Callable
 from datetime import timedelta
 
 import pytest
+from flask.testing import FlaskClient
+from time_machine import TimeMachineFixture
 
 from dev.sandbox.cards import DECLINED_CARD, THREE_D_SECURE_CARD
+from dev.sandbox.client import SandboxClient
 from lastloaf.database import db
+from lastloaf.gateways import Gateways
 from lastloaf.gateways.payment import PaymentStatus
 from lastloaf.listings.editing import delete_listing
-from lastloaf.listings.models import ListingStatus
+from lastloaf.listings.models import Listing, ListingStatus
 from lastloaf.orders.payment_sync import sync_payment_intent
 from lastloaf.stores.lifecycle import suspend_store
 from tests.concurrency import run_concurrently
@@ -30,7 +35,7 @@ from tests.orders.helpers import (
 from tests.responses import get_error
 
 
-def test_successful_payment_gives_the_buyer_a_pickup_code(client):
+def test_successful_payment_gives_the_buyer_a_pickup_code(client: FlaskClient) -> None:
     order = create_pending_order()
     charge_card(order)
 
@@ -40,7 +45,7 @@ def test_successful_payment_gives_the_buyer_a_pickup_code(client):
     assert re.fullmatch("[A-HJKMNP-Z2-9]{6}", response.json["pickupCode"])
 
 
-def test_payment_decrements_stock():
+def test_payment_decrements_stock() -> None:
     listing = create_listing(quantity_total=5)
 
     create_paid_order(listing, quantity=2)
@@ -48,30 +53,30 @@ def test_payment_decrements_stock():
     assert listing.quantity_left == 3
 
 
-def test_payment_notifies_the_operator():
+def test_payment_notifies_the_operator() -> None:
     assert list_notification_kinds(create_paid_order().store.owner) == ["newOrder"]
 
 
-def test_payment_emails_the_buyer_a_receipt(gateways):
+def test_payment_emails_the_buyer_a_receipt(gateways: Gateways) -> None:
     order = create_paid_order(create_listing(title="Rye loaf"))
 
     [receipt] = [email for email in gateways.email.messages if order.buyer.email in email["To"]]
     assert "Rye loaf" in receipt.get_body(["plain"]).get_content()
 
 
-def test_sync_before_payment_changes_nothing(client):
+def test_sync_before_payment_changes_nothing(client: FlaskClient) -> None:
     assert post_sync(client, create_pending_order()).json["status"] == "pendingPayment"
 
 
-def test_order_stays_pending_during_3d_secure():
+def test_order_stays_pending_during_3d_secure() -> None:
     assert create_paid_order(card=THREE_D_SECURE_CARD).status == "pendingPayment"
 
 
-def test_decline_cancels_the_order():
+def test_decline_cancels_the_order() -> None:
     assert create_paid_order(card=DECLINED_CARD).cancel_reason == "paymentFailed"
 
 
-def test_decline_keeps_stock():
+def test_decline_keeps_stock() -> None:
     listing = create_listing(quantity_total=5)
 
     create_paid_order(listing, card=DECLINED_CARD)
@@ -79,11 +84,13 @@ def test_decline_keeps_stock():
     assert listing.quantity_left == 5
 
 
-def test_decline_cancels_the_intent():
+def test_decline_cancels_the_intent() -> None:
     assert get_intent_status(create_paid_order(card=DECLINED_CARD)) is PaymentStatus.CANCELED
 
 
-def test_sync_with_an_unreachable_processor_is_a_503(client, sandbox):
+def test_sync_with_an_unreachable_processor_is_a_503(
+    client: FlaskClient, sandbox: SandboxClient
+) -> None:
     order = create_pending_order()
     sandbox.set_faults(error_before_rate=1)
 
@@ -99,7 +106,9 @@ def test_sync_with_an_unreachable_processor_is_a_503(client, sandbox):
         pytest.param(lambda listing: suspend_store(listing.store), id="store suspended"),
     ],
 )
-def test_payment_for_an_unavailable_line_is_refunded(end_offer):
+def test_payment_for_an_unavailable_line_is_refunded(
+    end_offer: Callable[[Listing], object],
+) -> None:
     listing = create_listing(quantity_total=5, price_cents=400)
     order = create_pending_order(listing)
     end_offer(listing)
@@ -110,7 +119,7 @@ def test_payment_for_an_unavailable_line_is_refunded(end_offer):
     assert (order.cancel_reason, list_processor_refund_amounts(order)) == ("soldOut", [400])
 
 
-def test_payment_after_the_offer_expired_is_refunded(time_machine):
+def test_payment_after_the_offer_expired_is_refunded(time_machine: TimeMachineFixture) -> None:
     listing = create_listing(price_cents=400)
     order = create_pending_order(listing)
     time_machine.move_to(listing.available_until + timedelta(minutes=1))
@@ -118,7 +127,7 @@ def test_payment_after_the_offer_expired_is_refunded(time_machine):
     assert list_processor_refund_amounts(pay_order(order)) == [400]
 
 
-def test_one_sold_out_line_leaves_the_stock_of_the_others():
+def test_one_sold_out_line_leaves_the_stock_of_the_others() -> None:
     loaf = create_listing(quantity_total=5)
     cake = create_listing(loaf.store, quantity_total=1)
     order = create_cart_order({loaf: 2, cake: 1})
@@ -129,7 +138,7 @@ def test_one_sold_out_line_leaves_the_stock_of_the_others():
     assert loaf.quantity_left == 5
 
 
-def test_sold_out_buyer_is_notified():
+def test_sold_out_buyer_is_notified() -> None:
     listing = create_listing(quantity_total=1)
     order = create_pending_order(listing)
     create_paid_order(listing)
@@ -137,7 +146,7 @@ def test_sold_out_buyer_is_notified():
     assert list_notification_kinds(pay_order(order).buyer) == ["cancelled"]
 
 
-def test_cancelling_an_order_with_an_unreported_charge_refunds_it(client):
+def test_cancelling_an_order_with_an_unreported_charge_refunds_it(client: FlaskClient) -> None:
     order = create_pending_order(create_listing(price_cents=400))
     charge_card(order)
 
@@ -146,7 +155,7 @@ def test_cancelling_an_order_with_an_unreported_charge_refunds_it(client):
     assert (order.status, list_processor_refund_amounts(order)) == ("cancelled", [400])
 
 
-def test_unknown_intent_is_ignored():
+def test_unknown_intent_is_ignored() -> None:
     order = create_pending_order()
     charge_card(order)
 
@@ -155,7 +164,7 @@ def test_unknown_intent_is_ignored():
     assert order.status == "pendingPayment"
 
 
-def test_50_duplicate_events_apply_the_payment_once():
+def test_50_duplicate_events_apply_the_payment_once() -> None:
     listing = create_listing(quantity_total=5)
     order = create_pending_order(listing)
     charge_card(order)
@@ -165,7 +174,7 @@ def test_50_duplicate_events_apply_the_payment_once():
     assert (listing.quantity_left, list_notification_kinds(order.store.owner)) == (4, ["newOrder"])
 
 
-def test_duplicate_events_refund_a_sold_out_payment_once():
+def test_duplicate_events_refund_a_sold_out_payment_once() -> None:
     listing = create_listing(quantity_total=1, price_cents=400)
     order = create_pending_order(listing)
     create_paid_order(listing)
@@ -176,7 +185,7 @@ def test_duplicate_events_refund_a_sold_out_payment_once():
     assert list_processor_refund_amounts(order) == [400]
 
 
-def test_50_concurrent_payments_for_5_units_leave_5_paid_and_45_refunded():
+def test_50_concurrent_payments_for_5_units_leave_5_paid_and_45_refunded() -> None:
     listing = create_listing(quantity_total=5, price_cents=400)
     orders = [create_pending_order(listing) for _ in range(50)]
     intent_ids = [charge_card(order)["id"] for order in orders]

@@ -14,6 +14,8 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
+from hypothesis.strategies._internal.core import DataObject
+from werkzeug.test import TestResponse
 
 from dev.sandbox.cards import DECLINED_CARD, SUCCESSFUL_CARD
 from lastloaf.database import db, get_current_time
@@ -65,7 +67,7 @@ class OrderLifecycle(RuleBasedStateMachine):
         quantities=st.tuples(*[st.integers(2, 3)] * ORDER_COUNT),
         paid_count=st.integers(1, ORDER_COUNT),
     )
-    def check_out(self, quantities, paid_count):
+    def check_out(self, quantities: tuple[int, int, int], paid_count: int) -> None:
         for quantity in quantities:
             self.orders.append(create_pending_order(self.listing, quantity))
             self.model.add_order(quantity)
@@ -73,7 +75,7 @@ class OrderLifecycle(RuleBasedStateMachine):
             self.pay(index, is_declined=False, is_synced=True)
 
     @rule(index=order_indexes, is_declined=st.booleans(), is_synced=st.booleans())
-    def pay(self, index, is_declined, is_synced):
+    def pay(self, index: int, is_declined: bool, is_synced: bool) -> None:
         charge_card(self.orders[index], DECLINED_CARD if is_declined else SUCCESSFUL_CARD)
         self.model.confirm_payment(index, is_declined=is_declined)
         if is_synced:
@@ -81,7 +83,7 @@ class OrderLifecycle(RuleBasedStateMachine):
             self.model.sync_payment(index)
 
     @rule(index=order_indexes, request_count=st.integers(2, 4), data=st.data())
-    def request_allowed_actions(self, index, request_count, data):
+    def request_allowed_actions(self, index: int, request_count: int, data: DataObject) -> None:
         for _ in range(request_count):
             if actions := self.model.orders[index].list_actions(is_allowed=True):
                 action = data.draw(st.sampled_from(actions))
@@ -89,12 +91,12 @@ class OrderLifecycle(RuleBasedStateMachine):
                 self.model.apply_action(index, action)
 
     @rule(index=order_indexes, data=st.data())
-    def request_forbidden_action(self, index, data):
+    def request_forbidden_action(self, index: int, data: DataObject) -> None:
         action = data.draw(st.sampled_from(self.model.orders[index].list_actions(is_allowed=False)))
         assert self.send_request(index, action).status_code in (404, 409, 422)
 
     @rule(minutes=st.sampled_from([16, 301]))
-    def advance_clock(self, minutes):
+    def advance_clock(self, minutes: int) -> None:
         self.clock.shift(timedelta(minutes=minutes))
         for deadline in DEADLINES:
             enforce_deadline(deadline)
@@ -103,11 +105,11 @@ class OrderLifecycle(RuleBasedStateMachine):
         indexes = sorted(range(ORDER_COUNT), key=lambda index: not self.orders[index].paid_at)
         self.model.advance_clock(minutes, indexes)
 
-    def send_request(self, index, action):
+    def send_request(self, index: int, action: str) -> TestResponse:
         return REQUESTS_BY_ACTION[action](self.client, self.orders[index])
 
     @invariant()
-    def check_statuses_stock_and_refunds(self):
+    def check_statuses_stock_and_refunds(self) -> None:
         db.session.expire_all()
         assert self.listing.quantity_left == self.model.quantity_left
         assert [
@@ -116,7 +118,7 @@ class OrderLifecycle(RuleBasedStateMachine):
         ] == [(order.status, order.refunded_cents) for order in self.model.orders]
 
 
-def test_server_follows_the_lifecycle_model():
+def test_server_follows_the_lifecycle_model() -> None:
     run_state_machine_as_test(
         seed(1)(OrderLifecycle),
         settings=settings(

@@ -1,8 +1,11 @@
+from collections.abc import Callable
 from itertools import product
 
 import pytest
+from flask.testing import FlaskClient
+from werkzeug.test import TestResponse
 
-from lastloaf.orders.models import OrderStatus
+from lastloaf.orders.models import Order, OrderStatus
 from lastloaf.orders.transitions import InvalidTransitionError, OrderAction, apply_transition
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.orders.factories import create_order_in_status, create_paid_order
@@ -20,7 +23,7 @@ from tests.responses import get_error
 from tests.stores.factories import create_store
 
 
-def post_agent_missing_item(client, order):
+def post_agent_missing_item(client: FlaskClient, order: Order) -> TestResponse:
     return post_missing_item(client, order, create_agent())
 
 
@@ -62,14 +65,21 @@ FORBIDDEN_SYSTEM_ACTIONS = [
 
 
 @pytest.mark.parametrize(("send_request", "status", "expected_status"), PERMITTED_REQUESTS)
-def test_permitted_transition_is_applied(client, send_request, status, expected_status):
+def test_permitted_transition_is_applied(
+    client: FlaskClient,
+    send_request: Callable[..., TestResponse],
+    status: str,
+    expected_status: str,
+) -> None:
     response = send_request(client, create_order_in_status(status))
 
     assert (response.status_code, response.json["status"]) == (200, expected_status)
 
 
 @pytest.mark.parametrize(("send_request", "status"), FORBIDDEN_REQUESTS)
-def test_forbidden_transition_is_a_409_that_changes_nothing(client, send_request, status):
+def test_forbidden_transition_is_a_409_that_changes_nothing(
+    client: FlaskClient, send_request: Callable[..., TestResponse], status: OrderStatus
+) -> None:
     order = create_order_in_status(status)
     refund_count = len(order.refunds)
 
@@ -79,14 +89,14 @@ def test_forbidden_transition_is_a_409_that_changes_nothing(client, send_request
 
 
 @pytest.mark.parametrize(("action", "status"), FORBIDDEN_SYSTEM_ACTIONS)
-def test_forbidden_system_transition_raises(action, status):
+def test_forbidden_system_transition_raises(action: OrderAction, status: OrderStatus) -> None:
     order = create_order_in_status(status)
 
     with pytest.raises(InvalidTransitionError):
         apply_transition(order, action)
 
 
-def test_stale_confirm_reports_the_current_status(client):
+def test_stale_confirm_reports_the_current_status(client: FlaskClient) -> None:
     order = create_paid_order()
     post_cancel(client, order)
 
@@ -96,7 +106,7 @@ def test_stale_confirm_reports_the_current_status(client):
     assert response.json["details"] == {"status": "cancelled"}
 
 
-def test_timeline_lists_each_status_in_order(client):
+def test_timeline_lists_each_status_in_order(client: FlaskClient) -> None:
     order = create_order_in_status("completed")
 
     response = client.get(f"/orders/{order.id}", headers=build_auth_headers(order.buyer))
@@ -105,7 +115,9 @@ def test_timeline_lists_each_status_in_order(client):
     assert statuses == ["pendingPayment", "paid", "confirmed", "ready", "completed"]
 
 
-def test_transition_is_announced_to_the_buyer_and_the_operator(client, monkeypatch):
+def test_transition_is_announced_to_the_buyer_and_the_operator(
+    client: FlaskClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
     order = create_paid_order()
     updates = []
     monkeypatch.setattr(
@@ -120,10 +132,10 @@ def test_transition_is_announced_to_the_buyer_and_the_operator(client, monkeypat
 
 
 @pytest.mark.parametrize("action", ["cancel", "sync-payment"])
-def test_another_buyer_cannot_act_on_an_order(client, action):
+def test_another_buyer_cannot_act_on_an_order(client: FlaskClient, action: str) -> None:
     assert post_action(client, create_paid_order(), action, create_user()).status_code == 404
 
 
 @pytest.mark.parametrize("action", ["confirm", "mark-ready"])
-def test_another_operator_cannot_act_on_an_order(client, action):
+def test_another_operator_cannot_act_on_an_order(client: FlaskClient, action: str) -> None:
     assert post_action(client, create_paid_order(), action, create_store().owner).status_code == 404

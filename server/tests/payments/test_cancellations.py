@@ -1,9 +1,11 @@
 from datetime import timedelta
 
 from sqlalchemy import select
+from time_machine import TimeMachineFixture
 
+from dev.sandbox.client import SandboxClient
 from lastloaf.database import db, get_current_time
-from lastloaf.gateways.payment import PaymentStatus
+from lastloaf.gateways.payment import PaymentGateway, PaymentIntent, PaymentStatus
 from lastloaf.payments.models import IntentCancellation
 from lastloaf.payments.outbox import add_intent_cancellation
 from lastloaf.payments.signals import payment_intent_succeeded
@@ -11,12 +13,12 @@ from lastloaf.payments.tasks import resend_intent_cancellations
 from tests.sandbox.factories import create_intent
 
 
-def cancel_intent(intent):
+def cancel_intent(intent: PaymentIntent) -> None:
     add_intent_cancellation(intent.id)
     db.session.commit()
 
 
-def test_intent_is_canceled_after_commit(payment_gateway):
+def test_intent_is_canceled_after_commit(payment_gateway: PaymentGateway) -> None:
     intent = create_intent(payment_gateway)
 
     cancel_intent(intent)
@@ -24,13 +26,15 @@ def test_intent_is_canceled_after_commit(payment_gateway):
     assert payment_gateway.get_payment_intent(intent.id).status is PaymentStatus.CANCELED
 
 
-def test_finished_cancellation_leaves_no_row(payment_gateway):
+def test_finished_cancellation_leaves_no_row(payment_gateway: PaymentGateway) -> None:
     cancel_intent(create_intent(payment_gateway))
 
     assert db.session.scalars(select(IntentCancellation)).all() == []
 
 
-def test_cancellation_is_resent_after_an_outage(payment_gateway, sandbox, time_machine):
+def test_cancellation_is_resent_after_an_outage(
+    payment_gateway: PaymentGateway, sandbox: SandboxClient, time_machine: TimeMachineFixture
+) -> None:
     intent = create_intent(payment_gateway)
     sandbox.set_faults(error_before_rate=1)
     cancel_intent(intent)
@@ -42,7 +46,9 @@ def test_cancellation_is_resent_after_an_outage(payment_gateway, sandbox, time_m
     assert payment_gateway.get_payment_intent(intent.id).status is PaymentStatus.CANCELED
 
 
-def test_payment_before_the_cancellation_is_signaled(payment_gateway, sandbox):
+def test_payment_before_the_cancellation_is_signaled(
+    payment_gateway: PaymentGateway, sandbox: SandboxClient
+) -> None:
     intent = create_intent(payment_gateway)
     sandbox.pay(intent.client_secret)
     intent_ids = []

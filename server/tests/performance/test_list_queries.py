@@ -1,6 +1,7 @@
 from types import SimpleNamespace
 
 import pytest
+from flask.testing import FlaskClient
 
 from tests.accounts.factories import build_auth_headers, create_agent, create_user
 from tests.follows.factories import create_follower
@@ -15,7 +16,7 @@ ROW_COUNT = 3
 
 
 @pytest.fixture
-def marketplace(client):
+def marketplace(client: FlaskClient) -> SimpleNamespace:
     """Give every list at least ROW_COUNT rows, which refer to different stores and users."""
     stores = [create_store() for _ in range(ROW_COUNT)]
     store, buyer = stores[0], create_follower(*stores)
@@ -47,18 +48,22 @@ def marketplace(client):
         ("agent", "/support/orders?query={buyer.email}"),
     ],
 )
-def test_query_count_does_not_grow_with_the_page(client, marketplace, role, url_template):
+def test_query_count_does_not_grow_with_the_page(
+    client: FlaskClient, marketplace: SimpleNamespace, role: str, url_template: str
+) -> None:
     url = url_template.format(**vars(marketplace))
     headers = build_auth_headers(getattr(marketplace, role))
 
-    def get_page(limit):
+    def get_page(limit: int) -> None:
         assert len(client.get(f"{url}&limit={limit}", headers=headers).json["items"]) == limit
 
     assert count_statements(get_page, ROW_COUNT) == count_statements(get_page, 1)
 
 
 @pytest.mark.parametrize("path", ["/listings", "/map/stores"])
-def test_nearest_ring_is_read_with_one_query_after_the_user(client, marketplace, path):
+def test_nearest_ring_is_read_with_one_query_after_the_user(
+    client: FlaskClient, marketplace: SimpleNamespace, path: str
+) -> None:
     store = marketplace.store
     url = f"{path}?lat={store.lat}&lng={store.lng}&radiusKm=0.1"
     headers = build_auth_headers(marketplace.buyer)

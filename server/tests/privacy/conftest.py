@@ -1,4 +1,5 @@
 import pytest
+from flask.testing import FlaskClient
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db
@@ -16,7 +17,7 @@ from tests.support.helpers import send_message, start_thread
 
 
 @pytest.fixture
-def active_user(client) -> User:
+def active_user(client: FlaskClient) -> User:
     """A user who has bought, rated, followed, sold, scheduled and written to support."""
     user = create_user(email="wilhelmina@example.com", display_name="Wilhelmina Quartermain")
     request_email_link(client, user.email)

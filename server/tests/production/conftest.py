@@ -1,12 +1,16 @@
 from collections.abc import Iterator
 
 import pytest
+from flask import Flask
 
 from dev.live_stack.stack import LiveStack
+from lastloaf.config import Config
 
 
 @pytest.fixture(scope="module")
-def stack(app, config, tmp_path_factory) -> Iterator[LiveStack]:
+def stack(
+    app: Flask, config: Config, tmp_path_factory: pytest.TempPathFactory
+) -> Iterator[LiveStack]:
     """The production processes, not yet started, on this test run's database and sandbox."""
     with LiveStack(
         config.database_url,

@@ -5,15 +5,20 @@ import email.policy
 import json
 import re
 from dataclasses import dataclass
+from typing import Any
 from uuid import uuid4
 
 import pytest
 import requests
+from flask import Flask
 
 from dev.live_stack.processes import wait_until
+from dev.live_stack.stack import LiveStack
 from dev.sandbox import keys
 from dev.sandbox.cards import DECLINED_CARD, SUCCESSFUL_CARD
 from dev.sandbox.client import SandboxClient
+from lastloaf.config import Config
+from lastloaf.listings.models import Listing
 from tests.accounts.factories import build_auth_headers
 from tests.emails.helpers import get_text_body
 from tests.listings.factories import create_listing
@@ -35,13 +40,13 @@ class ApiSession(requests.Session):
         super().__init__()
         self.api_url = api_url
 
-    def request(self, method, url, **options):
+    def request(self, method: str, url: str, **options: Any) -> requests.Response:
         response = super().request(method, self.api_url + url, timeout=60, **options)
         response.raise_for_status()
         return response
 
 
-def sign_in(session, stack):
+def sign_in(session: ApiSession, stack: LiveStack) -> dict[str, str]:
     verifier = session.post(
         "/auth/email-link",
         json={"email": BUYER_EMAIL},
@@ -59,7 +64,7 @@ def sign_in(session, stack):
     return link | {"token": token, "new token": new_token}
 
 
-def use_account(session):
+def use_account(session: ApiSession) -> dict[str, str]:
     device_token = str(uuid4())
     session.put(f"/devices/{device_token}")
     export_token = session.post("/me/export-link").json()["url"].partition("token=")[2]
@@ -67,7 +72,7 @@ def use_account(session):
     return {"device token": device_token, "export token": export_token}
 
 
-def buy_listing(session, listing, card):
+def buy_listing(session: ApiSession, listing: Listing, card: str) -> tuple[dict[str, Any], str]:
     body = {
         "items": [{"listingId": str(listing.id), "quantity": 1}],
         "expectedTotalCents": listing.price_cents,
@@ -79,7 +84,7 @@ def buy_listing(session, listing, card):
     return order, payment["clientSecret"]
 
 
-def buy_and_collect(session):
+def buy_and_collect(session: ApiSession) -> dict[str, str]:
     listing = create_listing()
     _, declined_secret = buy_listing(session, listing, DECLINED_CARD)
     order, client_secret = buy_listing(session, listing, SUCCESSFUL_CARD)
@@ -94,7 +99,7 @@ def buy_and_collect(session):
 
 
 @pytest.fixture(scope="module")
-def recording(app, stack) -> Recording:
+def recording(app: Flask, stack: LiveStack) -> Recording:
     stack.start(stack.api, stack.worker)
     with app.app_context(), ApiSession(stack.api_url) as session:
         secrets = sign_in(session, stack) | use_account(session) | buy_and_collect(session)
@@ -104,11 +109,11 @@ def recording(app, stack) -> Recording:
     return Recording(secrets, stack.api.log_path.read_text(), stack.worker.log_path.read_text())
 
 
-def parse_log(log):
+def parse_log(log: str) -> list[dict[str, Any]]:
     return [json.loads(line) for line in log.splitlines()]
 
 
-def test_no_secret_or_email_is_logged(recording, config):
+def test_no_secret_or_email_is_logged(recording: Recording, config: Config) -> None:
     secrets = recording.secrets | {
         "email": BUYER_EMAIL,
         "password": PASSWORD,
@@ -122,7 +127,7 @@ def test_no_secret_or_email_is_logged(recording, config):
     assert [name for name, secret in secrets.items() if secret in logs] == []
 
 
-def test_request_is_logged_as_json_with_its_id(recording):
+def test_request_is_logged_as_json_with_its_id(recording: Recording) -> None:
     [line] = [
         line for line in parse_log(recording.api_log) if line["request_id"] == SIGN_IN_REQUEST_ID
     ]
@@ -130,5 +135,5 @@ def test_request_is_logged_as_json_with_its_id(recording):
     assert (line["method"], line["route"], line["status"]) == ("POST", "/auth/email-link", 202)
 
 
-def test_task_is_logged_as_json_with_the_id_of_its_request(recording):
+def test_task_is_logged_as_json_with_the_id_of_its_request(recording: Recording) -> None:
     assert SIGN_IN_REQUEST_ID in [line["request_id"] for line in parse_log(recording.worker_log)]

@@ -1,8 +1,14 @@
+from pathlib import Path
+
 import pytest
+from flask import Flask
+from werkzeug.test import TestResponse
 
 from dev.sandbox import cards
 from dev.sandbox.app import create_sandbox_app
+from dev.sandbox.client import SandboxClient
 from dev.sandbox.keys import PUBLISHABLE_KEY, SECRET_KEY
+from lastloaf.gateways.payment import PaymentGateway
 from tests.sandbox.factories import create_intent
 
 HEADERS = {"Authorization": f"Bearer {SECRET_KEY}"}
@@ -15,26 +21,26 @@ INTENT_PARAMETERS = {
 }
 
 
-def post_intent(app, headers=HEADERS, **parameters):
+def post_intent(app: Flask, headers: dict[str, str] = HEADERS, **parameters: int) -> TestResponse:
     data = INTENT_PARAMETERS | parameters
     return app.test_client().post("/v1/payment_intents", data=data, headers=headers)
 
 
-def test_unknown_parameter_is_refused(sandbox_app):
+def test_unknown_parameter_is_refused(sandbox_app: Flask) -> None:
     assert post_intent(sandbox_app, amuont=500).json["error"]["code"] == "parameter_unknown"
 
 
-def test_publishable_key_cannot_create_an_intent(sandbox_app):
+def test_publishable_key_cannot_create_an_intent(sandbox_app: Flask) -> None:
     assert post_intent(sandbox_app, PUBLISHABLE_HEADERS).status_code == 401
 
 
-def test_publishable_key_cannot_read_an_intent_without_its_secret(sandbox_app):
+def test_publishable_key_cannot_read_an_intent_without_its_secret(sandbox_app: Flask) -> None:
     path = f"/v1/payment_intents/{post_intent(sandbox_app).json['id']}"
 
     assert sandbox_app.test_client().get(path, headers=PUBLISHABLE_HEADERS).status_code == 400
 
 
-def test_idempotency_key_refuses_changed_parameters(sandbox_app):
+def test_idempotency_key_refuses_changed_parameters(sandbox_app: Flask) -> None:
     headers = HEADERS | {"Idempotency-Key": "key"}
     post_intent(sandbox_app, headers)
 
@@ -43,7 +49,7 @@ def test_idempotency_key_refuses_changed_parameters(sandbox_app):
     assert response.json["error"]["type"] == "idempotency_error"
 
 
-def test_intent_survives_a_restart(tmp_path):
+def test_intent_survives_a_restart(tmp_path: Path) -> None:
     database_path = str(tmp_path / "sandbox.sqlite3")
     intent = post_intent(create_sandbox_app(database_path)).json
 
@@ -56,7 +62,7 @@ def test_intent_survives_a_restart(tmp_path):
     ("origin", "expected_header"),
     [("http://localhost:8080", "http://localhost:8080"), ("https://example.com", None)],
 )
-def test_cors_allows_only_the_configured_origin(origin, expected_header):
+def test_cors_allows_only_the_configured_origin(origin: str, expected_header: str | None) -> None:
     client = create_sandbox_app(":memory:", allowed_origins=["http://localhost:8080"]).test_client()
     headers = {"Origin": origin, "Access-Control-Request-Method": "POST"}
 
@@ -76,8 +82,12 @@ def test_cors_allows_only_the_configured_origin(origin, expected_header):
     ],
 )
 def test_decline_names_its_cause(
-    payment_gateway, sandbox, card, expected_code, expected_decline_code
-):
+    payment_gateway: PaymentGateway,
+    sandbox: SandboxClient,
+    card: str,
+    expected_code: str,
+    expected_decline_code: str | None,
+) -> None:
     response = sandbox.confirm_payment(create_intent(payment_gateway).client_secret, card)
 
     error = response.json()["error"]
@@ -85,7 +95,9 @@ def test_decline_names_its_cause(
     assert (error["code"], error["decline_code"]) == (expected_code, expected_decline_code)
 
 
-def test_declined_intent_stays_confirmable(payment_gateway, sandbox):
+def test_declined_intent_stays_confirmable(
+    payment_gateway: PaymentGateway, sandbox: SandboxClient
+) -> None:
     intent = create_intent(payment_gateway)
     sandbox.pay(intent.client_secret, cards.DECLINED_CARD)
 
@@ -101,8 +113,12 @@ def test_declined_intent_stays_confirmable(payment_gateway, sandbox):
     ],
 )
 def test_authentication_decides_the_payment(
-    payment_gateway, sandbox, card, is_approved, expected_status
-):
+    payment_gateway: PaymentGateway,
+    sandbox: SandboxClient,
+    card: str,
+    is_approved: bool,
+    expected_status: str,
+) -> None:
     intent = create_intent(payment_gateway)
 
     sandbox.complete_authentication(
@@ -112,7 +128,9 @@ def test_authentication_decides_the_payment(
     assert payment_gateway.get_payment_intent(intent.id).status == expected_status
 
 
-def test_authentication_cannot_revive_a_canceled_intent(payment_gateway, sandbox):
+def test_authentication_cannot_revive_a_canceled_intent(
+    payment_gateway: PaymentGateway, sandbox: SandboxClient
+) -> None:
     intent = create_intent(payment_gateway)
     pending_intent = sandbox.pay(intent.client_secret, cards.THREE_D_SECURE_CARD)
     payment_gateway.cancel_payment_intent(intent.id)
@@ -122,7 +140,9 @@ def test_authentication_cannot_revive_a_canceled_intent(payment_gateway, sandbox
     assert payment_gateway.get_payment_intent(intent.id).status == "canceled"
 
 
-def test_authentication_page_shows_the_amount(payment_gateway, sandbox, sandbox_app):
+def test_authentication_page_shows_the_amount(
+    payment_gateway: PaymentGateway, sandbox: SandboxClient, sandbox_app: Flask
+) -> None:
     intent = create_intent(payment_gateway, amount_cents=1250)
     next_action = sandbox.pay(intent.client_secret, cards.THREE_D_SECURE_CARD)["next_action"]
 

@@ -1,12 +1,13 @@
 from datetime import date, datetime, time
 
 import pytest
+from time_machine import TimeMachineFixture
 
 from lastloaf.stores.models import Store
 from lastloaf.stores.windows import build_pickup_window, get_next_default_window
 
 
-def parse_window(*instants):
+def parse_window(*instants: str) -> tuple[datetime, datetime]:
     return tuple(map(datetime.fromisoformat, instants))
 
 
@@ -20,7 +21,9 @@ def parse_window(*instants):
     ],
     ids=["winter time", "summer time", "overnight", "skipped start time"],
 )
-def test_window_is_in_store_time(local_date, start_time, end_time, expected_start, expected_end):
+def test_window_is_in_store_time(
+    local_date: str, start_time: str, end_time: str, expected_start: str, expected_end: str
+) -> None:
     window = build_pickup_window(
         Store(time_zone="Europe/Berlin"),
         date.fromisoformat(local_date),
@@ -41,7 +44,9 @@ def test_window_is_in_store_time(local_date, start_time, end_time, expected_star
     ],
     ids=["later today", "about to start", "open since yesterday", "almost over"],
 )
-def test_next_default_window_can_be_published(time_machine, now, expected_start, expected_end):
+def test_next_default_window_can_be_published(
+    time_machine: TimeMachineFixture, now: str, expected_start: str, expected_end: str
+) -> None:
     time_machine.move_to(datetime.fromisoformat(now), tick=False)
     store = Store(time_zone="UTC", default_pickup_start=time(22), default_pickup_end=time(2))
 

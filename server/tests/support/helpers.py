@@ -1,3 +1,5 @@
+from typing import Any
+
 from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
@@ -20,5 +22,5 @@ def send_message(client: FlaskClient, user: User, thread_path: str, body: str) -
     return client.post(f"{thread_path}/messages", json={"body": body}, headers=headers)
 
 
-def list_items(client: FlaskClient, user: User, path: str, **query: object) -> list[dict]:
+def list_items(client: FlaskClient, user: User, path: str, **query: object) -> list[dict[str, Any]]:
     return client.get(path, query_string=query, headers=build_auth_headers(user)).json["items"]

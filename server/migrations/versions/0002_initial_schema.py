@@ -392,6 +392,7 @@ def upgrade() -> None:
         "listings",
         ["store_id"],
         unique=False,
+        postgresql_include=["status", "pickup_start", "id"],
         postgresql_where=sa.text("listings.status <> 'expired'"),
     )
     op.create_table(
@@ -423,6 +424,8 @@ def upgrade() -> None:
         sa.Column("total_cents", sa.Integer(), nullable=False),
         sa.Column("fee_cents", sa.Integer(), nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("remaining_item_count", sa.Integer(), nullable=False),
+        sa.Column("saved_cents", sa.BigInteger(), nullable=False),
         sa.Column("payment_intent_id", sa.Text(), nullable=True),
         sa.Column("charged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
@@ -475,6 +478,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_orders_completed_buyer",
+        "orders",
+        ["buyer_id"],
+        unique=False,
+        postgresql_include=["currency", "saved_cents", "remaining_item_count"],
+        postgresql_where=sa.text("orders.status = 'completed'"),
+    )
+    op.create_index(
         "ix_orders_confirmation_reminder",
         "orders",
         ["pickup_start"],
@@ -524,10 +535,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'confirmed' AND ready_reminder_sent_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_orders_store_id_paid_at_id"), "orders", ["store_id", "paid_at", "id"], unique=False
+        op.f("ix_orders_store_id_paid_at_id"),
+        "orders",
+        ["store_id", "paid_at", "id"],
+        unique=False,
+        postgresql_include=["status", "total_cents", "fee_cents", "remaining_item_count"],
     )
     op.create_index(
         op.f("ix_orders_store_id_pickup_code"), "orders", ["store_id", "pickup_code"], unique=False
+    )
+    op.create_index(
+        "ix_orders_unsold",
+        "orders",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "orders.status IN ('pendingPayment', 'cancelled', 'rejected', 'refunded')"
+        ),
     )
     op.create_table(
         "offer_alerts",
@@ -622,7 +646,13 @@ def upgrade() -> None:
             "order_id", "listing_id", name=op.f("uq_order_items_order_id_listing_id")
         ),
     )
-    op.create_index(op.f("ix_order_items_listing_id"), "order_items", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_order_items_listing_id"),
+        "order_items",
+        ["listing_id"],
+        unique=False,
+        postgresql_include=["order_id", "quantity", "refunded_quantity"],
+    )
     op.create_index(op.f("ix_order_items_photo_id"), "order_items", ["photo_id"], unique=False)
     op.create_table(
         "ratings",
@@ -822,14 +852,29 @@ def downgrade() -> None:
     op.drop_table("refunds")
     op.drop_table("ratings")
     op.drop_index(op.f("ix_order_items_photo_id"), table_name="order_items")
-    op.drop_index(op.f("ix_order_items_listing_id"), table_name="order_items")
+    op.drop_index(
+        op.f("ix_order_items_listing_id"),
+        table_name="order_items",
+        postgresql_include=["order_id", "quantity", "refunded_quantity"],
+    )
     op.drop_table("order_items")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
     op.drop_index(op.f("ix_offer_alerts_next_attempt_at"), table_name="offer_alerts")
     op.drop_table("offer_alerts")
+    op.drop_index(
+        "ix_orders_unsold",
+        table_name="orders",
+        postgresql_where=sa.text(
+            "orders.status IN ('pendingPayment', 'cancelled', 'rejected', 'refunded')"
+        ),
+    )
     op.drop_index(op.f("ix_orders_store_id_pickup_code"), table_name="orders")
-    op.drop_index(op.f("ix_orders_store_id_paid_at_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_store_id_paid_at_id"),
+        table_name="orders",
+        postgresql_include=["status", "total_cents", "fee_cents", "remaining_item_count"],
+    )
     op.drop_index(
         "ix_orders_ready_reminder",
         table_name="orders",
@@ -865,11 +910,18 @@ def downgrade() -> None:
         table_name="orders",
         postgresql_where=sa.text("status = 'paid' AND confirmation_reminder_sent_at IS NULL"),
     )
+    op.drop_index(
+        "ix_orders_completed_buyer",
+        table_name="orders",
+        postgresql_include=["currency", "saved_cents", "remaining_item_count"],
+        postgresql_where=sa.text("orders.status = 'completed'"),
+    )
     op.drop_index(op.f("ix_orders_buyer_id_created_at_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(
         "ix_listings_unexpired",
         table_name="listings",
+        postgresql_include=["status", "pickup_start", "id"],
         postgresql_where=sa.text("listings.status <> 'expired'"),
     )
     op.drop_index(op.f("ix_listings_store_id_pickup_start_id"), table_name="listings")

@@ -81,7 +81,12 @@ class Listing(Entity):
         CheckConstraint("0 < price_cents AND price_cents < original_price_cents", name="price"),
         CheckConstraint("pickup_start < pickup_end", name="pickup_window"),
         Index(None, "store_id", "pickup_start", "id"),
-        Index("ix_listings_unexpired", "store_id", postgresql_where=IS_UNEXPIRED),
+        Index(
+            "ix_listings_unexpired",
+            "store_id",
+            postgresql_include=["status", "pickup_start", "id"],
+            postgresql_where=IS_UNEXPIRED,
+        ),
         Index(None, "available_until", postgresql_where=IS_CURRENT),
         build_location_index("ix_listings_location_pickup_start", "location", "pickup_start"),
         build_location_index("ix_listings_category_location", "category", "location"),

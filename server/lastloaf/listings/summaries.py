@@ -9,12 +9,12 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, jsonify
-from sqlalchemy import ColumnElement, Row, Text, cast, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, Text, cast, select, tuple_
 
 from lastloaf.api.pagination import DEFAULT_PAGE_SIZE, decode_cursor, encode_cursor
 from lastloaf.database import db, get_current_time
 from lastloaf.geo.points import Point
-from lastloaf.listings.models import Listing, calculate_percent_saved
+from lastloaf.listings.models import IS_ACTIVE, Listing, calculate_percent_saved
 from lastloaf.listings.photo_urls import build_card_photo_url
 from lastloaf.listings.queries import build_allergen_condition, build_on_sale_condition
 from lastloaf.listings.ring_search import get_rounded_distance_km
@@ -60,6 +60,19 @@ def serialize_summary(row: Row[*tuple[Any, ...]], distance_km: float | None) -> 
     }
 
 
+def select_sorted_keys(
+    condition: ColumnElement[bool], cursor: str | None
+) -> Select[datetime, UUID]:
+    """Sort from ix_listings_unexpired alone, so that only a page's rows are read from the table."""
+    sort_key = (Listing.pickup_start, Listing.id)
+    statement = select(*sort_key).where(condition, IS_ACTIVE).order_by(*sort_key)
+    if cursor:
+        pickup_start, listing_id = decode_cursor(cursor, CURSOR_SCOPE)
+        last_key = (datetime.fromisoformat(pickup_start), UUID(listing_id))
+        statement = statement.where(tuple_(*sort_key) > last_key)
+    return statement
+
+
 def list_offers(
     condition: ColumnElement[bool],
     *,
@@ -70,25 +83,17 @@ def list_offers(
     limit: int = DEFAULT_PAGE_SIZE,
 ) -> Response:
     """Return the on-sale listings that match `condition`, earliest pickup first."""
+    keys = select_sorted_keys(condition, cursor).subquery()
     statement = (
         select(*LISTING_COLUMNS, *STORE_COLUMNS, Listing.lat, Listing.lng)
+        .join_from(keys, Listing, Listing.id == keys.c.id)
         .join(Listing.store)
-        .where(
-            condition,
-            build_on_sale_condition(get_current_time()),
-            Store.status == StoreStatus.ACTIVE,
-        )
+        .where(build_on_sale_condition(get_current_time()), Store.status == StoreStatus.ACTIVE)
     )
     if excluded_allergens:
         statement = statement.where(build_allergen_condition(excluded_allergens))
-    if cursor:
-        pickup_start, listing_id = decode_cursor(cursor, CURSOR_SCOPE)
-        last_key = (datetime.fromisoformat(pickup_start), UUID(listing_id))
-        statement = statement.where(tuple_(Listing.pickup_start, Listing.id) > last_key)
 
-    rows = db.session.execute(
-        statement.order_by(Listing.pickup_start, Listing.id).limit(limit + 1)
-    ).all()
+    rows = db.session.execute(statement.order_by(*keys.c).limit(limit + 1)).all()
     origin = None if lat is None or lng is None else Point(lat, lng)
     items = [
         serialize_summary(row, get_rounded_distance_km(origin, Point(row.lat, row.lng)))

@@ -56,6 +56,10 @@ SOLD_STATUSES = (*OPEN_STATUSES, OrderStatus.COMPLETED, OrderStatus.NO_SHOW)
 VOID_STATUSES = (OrderStatus.CANCELLED, OrderStatus.REJECTED, OrderStatus.REFUNDED)
 
 IS_OPEN = "status IN ('paid', 'confirmed', 'ready')"
+# Queries reuse these as text, because a prepared statement cannot use a partial index when the
+# status is a bind parameter. IS_UNSOLD is the complement of SOLD_STATUSES.
+IS_COMPLETED = text("orders.status = 'completed'")
+IS_UNSOLD = text("orders.status IN ('pendingPayment', 'cancelled', 'rejected', 'refunded')")
 
 
 def build_partial_index(name: str, *columns: str, where: str, unique: bool = False) -> Index:
@@ -68,7 +72,21 @@ class Order(Entity):
         UniqueConstraint("buyer_id", "idempotency_key"),
         CheckConstraint("total_cents > 0 AND fee_cents BETWEEN 0 AND total_cents", name="amounts"),
         Index(None, "buyer_id", "created_at", "id"),
-        Index(None, "store_id", "paid_at", "id"),
+        # Reports read only these three indexes, as an account's rows are scattered over the table.
+        Index(
+            None,
+            "store_id",
+            "paid_at",
+            "id",
+            postgresql_include=["status", "total_cents", "fee_cents", "remaining_item_count"],
+        ),
+        Index(
+            "ix_orders_completed_buyer",
+            "buyer_id",
+            postgresql_include=["currency", "saved_cents", "remaining_item_count"],
+            postgresql_where=IS_COMPLETED,
+        ),
+        Index("ix_orders_unsold", "id", postgresql_where=IS_UNSOLD),
         Index(None, "store_id", "pickup_code"),
         build_partial_index("open_code", "store_id", "pickup_code", where=IS_OPEN, unique=True),
         build_partial_index("open_buyer", "buyer_id", "pickup_start", "id", where=IS_OPEN),
@@ -100,6 +118,9 @@ class Order(Entity):
     total_cents: Mapped[int]
     fee_cents: Mapped[int]
     currency: Mapped[str]
+    # Sums over the items' unrefunded units. See update_item_totals.
+    remaining_item_count: Mapped[int]
+    saved_cents: Mapped[int] = mapped_column(BigInteger)
     payment_intent_id: Mapped[str | None] = mapped_column(unique=True)
     # A sold-out or late payment is charged, and refunded, without the order ever being paid.
     charged_at: Mapped[datetime | None]
@@ -173,6 +194,10 @@ class Order(Entity):
     def listing_quantities(self) -> dict[UUID, int]:
         return {item.listing_id: item.quantity for item in self.items}
 
+    def update_item_totals(self) -> None:
+        self.remaining_item_count = sum(item.remaining_quantity for item in self.items)
+        self.saved_cents = sum(item.saved_cents for item in self.items)
+
 
 class OrderItem(Entity):
     """A line of an order, copied from its listing at checkout."""
@@ -180,13 +205,14 @@ class OrderItem(Entity):
     __tablename__ = "order_items"
     __table_args__ = (
         UniqueConstraint("order_id", "listing_id"),
+        Index(None, "listing_id", postgresql_include=["order_id", "quantity", "refunded_quantity"]),
         CheckConstraint(
             "quantity > 0 AND refunded_quantity BETWEEN 0 AND quantity", name="quantities"
         ),
     )
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"))
-    listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"), index=True)
+    listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"))
     position: Mapped[int]
     title: Mapped[str]
     photo_id: Mapped[UUID | None] = mapped_column(
@@ -214,6 +240,10 @@ class OrderItem(Entity):
     @hybrid_property
     def remaining_quantity(self) -> int:
         return self.quantity - self.refunded_quantity
+
+    @property
+    def saved_cents(self) -> int:
+        return (self.original_unit_price_cents - self.unit_price_cents) * self.remaining_quantity
 
 
 class OrderEvent(Base):

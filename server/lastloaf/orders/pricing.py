@@ -91,7 +91,7 @@ def build_order(lines: Sequence[tuple[Listing, int]]) -> Order:
     """Copy `lines` of (listing, quantity), all from one store, into a pendingPayment order."""
     store = lines[0][0].store
     total_cents = sum(listing.price_cents * quantity for listing, quantity in lines)
-    return Order(
+    order = Order(
         store=store,
         store_name=store.name,
         store_address=store.address,
@@ -106,6 +106,8 @@ def build_order(lines: Sequence[tuple[Listing, int]]) -> Order:
         items=[build_item(position, *line) for position, line in enumerate(lines)],
         timeline=[OrderEvent(status=OrderStatus.PENDING_PAYMENT)],
     )
+    order.update_item_totals()
+    return order
 
 
 def build_item(position: int, listing: Listing, quantity: int) -> OrderItem:
@@ -115,6 +117,7 @@ def build_item(position: int, listing: Listing, quantity: int) -> OrderItem:
         title=listing.title,
         photo_id=listing.cover_photo_id,
         quantity=quantity,
+        refunded_quantity=0,
         unit_price_cents=listing.price_cents,
         original_unit_price_cents=listing.original_price_cents,
         allergens=listing.allergens,

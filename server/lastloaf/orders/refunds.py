@@ -91,8 +91,9 @@ def refund_missing_items(
         item = get_refundable_item(order, missing_item)
         item.refunded_quantity += missing_item.quantity
         amount_cents += missing_item.quantity * item.unit_price_cents
+    order.update_item_totals()
 
-    if any(item.remaining_quantity for item in order.items):
+    if order.remaining_item_count:
         refund_and_notify(order, actor, amount_cents=amount_cents)
         announce_order(order)
     else:

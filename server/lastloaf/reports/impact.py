@@ -2,11 +2,11 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import BigInteger, cast, func, select
+from sqlalchemy import func, select
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db
-from lastloaf.orders.models import Order, OrderItem, OrderStatus
+from lastloaf.orders.models import IS_COMPLETED, Order
 
 
 @dataclass(frozen=True)
@@ -23,12 +23,10 @@ class Impact:
 
 
 def calculate_impact(buyer: User) -> Impact:
-    unit_saving_cents = OrderItem.original_unit_price_cents - OrderItem.unit_price_cents
-    saved_cents = func.sum(cast(unit_saving_cents, BigInteger) * OrderItem.remaining_quantity)
+    saved_cents = func.sum(Order.saved_cents)
     rows = db.session.execute(
-        select(Order.currency, saved_cents, func.sum(OrderItem.remaining_quantity))
-        .join(Order.items)
-        .where(Order.buyer_id == buyer.id, Order.status == OrderStatus.COMPLETED)
+        select(Order.currency, saved_cents, func.sum(Order.remaining_item_count))
+        .where(Order.buyer_id == buyer.id, IS_COMPLETED)
         .group_by(Order.currency)
         .order_by(saved_cents.desc())
     ).all()

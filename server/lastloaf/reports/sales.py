@@ -17,7 +17,7 @@ from lastloaf.gateways.payment import RefundStatus
 from lastloaf.listings.models import Listing
 from lastloaf.money import divide_half_up
 from lastloaf.orders.amounts import Settlement
-from lastloaf.orders.models import SOLD_STATUSES, Order, OrderItem, OrderStatus
+from lastloaf.orders.models import IS_UNSOLD, Order, OrderItem, OrderStatus
 from lastloaf.payments.models import Refund
 from lastloaf.stores.models import Store
 from lastloaf.stores.windows import convert_to_utc
@@ -107,16 +107,13 @@ def build_sales_report(period: SalesPeriod) -> SalesReport:
 
 
 def select_order_rows(period: SalesPeriod) -> Select[*tuple[Any, ...]]:
-    item_count = select(func.sum(OrderItem.remaining_quantity)).where(
-        OrderItem.order_id == Order.id
-    )
     refunded_cents = select(func.coalesce(func.sum(Refund.amount_cents), 0)).where(
         Refund.order_id == Order.id, Refund.status != RefundStatus.FAILED
     )
     return select(
         Order.paid_at,
         Order.status,
-        item_count.scalar_subquery(),
+        Order.remaining_item_count,
         Order.total_cents,
         Order.fee_cents,
         refunded_cents.scalar_subquery(),
@@ -124,10 +121,10 @@ def select_order_rows(period: SalesPeriod) -> Select[*tuple[Any, ...]]:
 
 
 def select_listing_rows(period: SalesPeriod) -> Select[datetime, int, int]:
-    sold_count = (
-        select(func.coalesce(func.sum(OrderItem.remaining_quantity), 0))
-        .join(OrderItem.order)
-        .where(OrderItem.listing_id == Listing.id, Order.status.in_(SOLD_STATUSES))
+    # Few orders are unsold, so their index is far smaller than the primary key and stays cached.
+    is_unsold = select(Order.id).where(Order.id == OrderItem.order_id, IS_UNSOLD).exists()
+    sold_count = select(func.coalesce(func.sum(OrderItem.remaining_quantity), 0)).where(
+        OrderItem.listing_id == Listing.id, ~is_unsold
     )
     return select(Listing.pickup_start, Listing.quantity_total, sold_count.scalar_subquery()).where(
         Listing.store_id == period.store.id,

@@ -6,12 +6,14 @@ from flask_migrate import upgrade
 
 from dev.settings import get_preview_origin, load_development_config
 from lastloaf.app import create_app
+from lastloaf.migrations import init_migrations
 from lastloaf.production import create_gateways
 
 config = load_development_config()
 app = create_app(config, create_gateways(config))
 celery = app.extensions["celery"]
 
+init_migrations(app)
 CORS(app, origins=[get_preview_origin()], max_age=600)
 
 

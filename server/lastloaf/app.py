@@ -1,7 +1,6 @@
 """The application factory."""
 
 from flask import Flask
-from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from lastloaf.accounts import commands as account_commands
@@ -14,7 +13,7 @@ from lastloaf.api.request_logging import init_request_logging
 from lastloaf.api.response_headers import init_response_headers
 from lastloaf.background import init_celery
 from lastloaf.beat_schedule import build_beat_schedule
-from lastloaf.config import SERVER_DIRECTORY, Config
+from lastloaf.config import Config
 from lastloaf.connections import ping_idle_connections
 from lastloaf.database import db
 from lastloaf.extensions import init_limiter, init_socketio
@@ -110,4 +109,3 @@ def init_database(app: Flask, config: Config) -> None:
     db.init_app(app)
     with app.app_context():
         ping_idle_connections(db.engine)
-    Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))

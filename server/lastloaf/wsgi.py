@@ -1,5 +1,6 @@
-"""The production entry point for gunicorn, Celery and the Flask CLI."""
+"""The production entry point for gunicorn and Celery."""
 
+import gc
 import os
 import sys
 
@@ -22,3 +23,5 @@ configure_logging(config.log_level)
 connect_task_logging()
 app = create_app(config, create_gateways(config))
 celery = app.extensions["celery"]
+# Modules and mappers live as long as the process, so garbage collections need not scan them.
+gc.freeze()

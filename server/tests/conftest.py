@@ -22,6 +22,7 @@ from lastloaf.gateways import Gateways
 from lastloaf.gateways.payment import PaymentGateway
 from lastloaf.gateways.photo_storage import FilePhotoStorage
 from lastloaf.geo.gazetteer import load_gazetteer, locate_extract_files
+from lastloaf.migrations import init_migrations
 from tests.databases import REDIS_URL, create_temporary_database
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.push import FakePushGateway
@@ -86,6 +87,7 @@ def app(config: Config, gateways: Gateways) -> Flask:
     # The limiter is initialised and then switched off, so that a test can switch it on.
     app = create_app(replace(config, ratelimit_enabled=True), gateways)
     limiter.enabled = False
+    init_migrations(app)
     app.testing = True
     app.test_client_class = IsolatedClient
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)

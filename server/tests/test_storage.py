@@ -17,6 +17,7 @@ from lastloaf.app import init_database
 from lastloaf.config import Config
 from lastloaf.database import db
 from lastloaf.gateways import Gateways
+from lastloaf.migrations import init_migrations
 from lastloaf.orders.models import OrderStatus
 from lastloaf.reports.commands import audit_orders
 from tests.databases import create_temporary_database
@@ -37,6 +38,7 @@ def storage_app(config: Config, gateways: Gateways, empty_database_url: URL) -> 
         config=replace(config, database_url=empty_database_url), gateways=gateways
     )
     init_database(app, app.extensions["config"])
+    init_migrations(app)
     yield app
     with app.app_context():
         db.engine.dispose()

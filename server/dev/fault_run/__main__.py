@@ -8,7 +8,6 @@ from random import Random
 from tempfile import mkdtemp
 
 import click
-from flask_migrate import upgrade
 
 from dev.fault_run.client import RetryingClient
 from dev.fault_run.dataset import create_purchase_plans
@@ -43,7 +42,7 @@ def run_faults(order_count: int, seed: int, time_limit_minutes: int) -> None:
         LiveStack(parse_database_url(postgresql.url), broker.url, output_directory) as stack,
         create_app(stack.config, create_gateways(stack.config)).app_context(),
     ):
-        upgrade()
+        stack.run_flask("db", "upgrade").check_returncode()
         client = RetryingClient(stack.api_url, stack.sandbox_url, deadline)
         purchases = [Purchase(client, plan) for plan in create_purchase_plans(order_count, random)]
         scenarios = random.choices([*SCENARIO_WEIGHTS], [*SCENARIO_WEIGHTS.values()], k=order_count)

@@ -109,7 +109,7 @@ class LiveStack:
 
     def run_flask(self, *arguments: str) -> subprocess.CompletedProcess[str]:
         return subprocess.run(
-            [sys.executable, "-m", "flask", "--app=lastloaf.wsgi", *arguments],
+            [sys.executable, "-m", "flask", "--app=lastloaf.cli", *arguments],
             cwd=SERVER_DIRECTORY,
             env=self.environment,
             capture_output=True,

@@ -38,7 +38,7 @@ def ping_idle_connections(engine: Engine) -> None:
 
 
 def without_transaction(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
-    """Run a read-only route without BEGIN and COMMIT. Apply it above `login_required`.
+    """Run a read-only route without BEGIN and COMMIT. Apply it above the authentication.
 
     It sees the same rows, as READ COMMITTED takes a new snapshot for each statement anyway.
     """

@@ -9,7 +9,7 @@ from flask import g, request
 from sqlalchemy.exc import OperationalError
 
 from lastloaf.accounts.models import Role, User
-from lastloaf.accounts.tokens import TokenClaims, decode_token, get_token_user
+from lastloaf.accounts.tokens import TokenClaims, check_token_version, decode_token, get_token_user
 from lastloaf.errors import ForbiddenError, UnauthorizedError
 from lastloaf.read_transactions import end_read_transaction
 
@@ -20,10 +20,7 @@ ResultT = TypeVar("ResultT")
 def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
     @wraps(view)
     def authenticate_request(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResultT:
-        authorization = request.authorization
-        if authorization is None or authorization.type != "bearer" or not authorization.token:
-            raise UnauthorizedError("Authorization header has no bearer token")
-        claims = decode_token(authorization.token)
+        claims = decode_bearer_token()
         g.current_user = get_token_user(claims.user_id, claims.token_version)
         g.token_claims = claims
         response = view(*args, **kwargs)
@@ -31,6 +28,19 @@ def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, 
         with suppress(OperationalError):
             end_read_transaction()
         return response
+
+    return authenticate_request
+
+
+def token_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
+    """A cheaper `login_required` for a `without_transaction` view that does not read the user."""
+
+    @wraps(view)
+    def authenticate_request(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResultT:
+        claims = decode_bearer_token()
+        check_token_version(claims.user_id, claims.token_version)
+        g.token_claims = claims
+        return view(*args, **kwargs)
 
     return authenticate_request
 
@@ -51,6 +61,13 @@ def role_required(
         return login_required(authorize_request)
 
     return decorate_view
+
+
+def decode_bearer_token() -> TokenClaims:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError("Authorization header has no bearer token")
+    return decode_token(authorization.token)
 
 
 def get_current_user() -> User:

@@ -15,10 +15,16 @@ from lastloaf.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
-# Every request runs this, so it is built once.
+# Every signed-in request runs one of these, so they are built once.
+TOKEN_VERSION_BY_ID = select(User.token_version).where(User.id == bindparam("user_id"))
 USER_BY_ID = (
     select(User).where(User.id == bindparam("user_id")).execution_options(populate_existing=True)
 )
+
+
+class RevokedTokenError(UnauthorizedError):
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"token of user {user_id} is revoked")
 
 
 @dataclass(frozen=True, repr=False)
@@ -75,8 +81,14 @@ def decode_token(token: str) -> TokenClaims:
     )
 
 
+def check_token_version(user_id: UUID, token_version: int) -> None:
+    """Raise as `get_token_user` does, without the cost of loading a User."""
+    if db.session.connection().scalar(TOKEN_VERSION_BY_ID, {"user_id": user_id}) != token_version:
+        raise RevokedTokenError(user_id)
+
+
 def get_token_user(user_id: UUID, token_version: int) -> User:
     user = db.session.scalar(USER_BY_ID, {"user_id": user_id})
     if user is None or user.token_version != token_version:
-        raise UnauthorizedError(f"token of user {user_id} is revoked")
+        raise RevokedTokenError(user_id)
     return user

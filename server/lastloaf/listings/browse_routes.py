@@ -5,7 +5,7 @@ from uuid import UUID
 
 from flask import Response, jsonify
 
-from lastloaf.accounts.authentication import get_current_user, login_required
+from lastloaf.accounts.authentication import get_current_user, login_required, token_required
 from lastloaf.api.openapi import Blueprint
 from lastloaf.api.pagination import Page, build_page_schema
 from lastloaf.connections import without_transaction
@@ -32,7 +32,7 @@ listing_schema = ListingSchema()
 
 @blueprint.get("/listings")
 @without_transaction
-@login_required
+@token_required
 @blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
 def list_nearby_listings(lat: float, lng: float, **query: Any) -> Response:
@@ -55,7 +55,7 @@ def get_listing(listing_id: UUID, **coordinates: float) -> Response:
 
 @blueprint.get("/stores/<uuid:store_id>/offers")
 @without_transaction
-@login_required
+@token_required
 @blueprint.arguments(OffersQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ListingSummaryPageSchema)
 def list_store_offers(store_id: UUID, **query: Any) -> Response:
@@ -65,7 +65,7 @@ def list_store_offers(store_id: UUID, **query: Any) -> Response:
 
 @blueprint.get("/map/stores")
 @without_transaction
-@login_required
+@token_required
 @blueprint.arguments(AreaQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, build_page_schema(MapStoreSchema))
 def list_map_stores(lat: float, lng: float, radius_km: float) -> Page[store_map.MapStore]:

@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from lastloaf.accounts.models import User
 from lastloaf.database import db, get_current_time
@@ -14,17 +14,18 @@ from lastloaf.gateways.email import EmailRejectedError, EmailUnavailableError
 from lastloaf.gateways.push import PushUnavailableError
 from lastloaf.notifications.messages import build_notification_email, build_push_message
 from lastloaf.notifications.models import Notification, NotificationKind, NotificationStatus
-from lastloaf.read_transactions import end_read_transaction
 
 logger = logging.getLogger(__name__)
 
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
+RECIPIENT_BY_NOTIFICATION_ID = (
+    select(User).join(Notification).where(Notification.id == bindparam("notification_id"))
+)
 
 
 def deliver_notification(notification_id: UUID) -> None:
+    user = db.session.scalar(RECIPIENT_BY_NOTIFICATION_ID, {"notification_id": notification_id})
     notification = Notification.acquire_lease(notification_id)
-    user = db.session.get(User, notification.user_id) if notification else None
-    end_read_transaction()
     if notification is None or user is None:
         return
 

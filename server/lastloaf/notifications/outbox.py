@@ -14,13 +14,34 @@ from collections.abc import Iterable, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
 
 from lastloaf.accounts.models import User
 from lastloaf.background import enqueue_after_commit
 from lastloaf.database import db
 from lastloaf.notifications.models import Notification, NotificationKind
 from lastloaf.notifications.tasks import deliver_notifications
+
+NEW_ROWS = (
+    select(
+        func.gen_random_uuid(),
+        User.id,
+        bindparam("kind", type_=Notification.kind.type),
+        bindparam("resource_id", type_=Uuid),
+        bindparam("data", type_=Notification.data.type),
+    )
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    # The lock skips a user who is being deleted, where the foreign key would raise an error.
+    .with_for_update(read=True, key_share=True)
+)
+# Most changes to an order run this, so it is built once.
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(["id", "user_id", "kind", "resource_id", "data"], NEW_ROWS)
+    .returning(Notification.id)
+    # Otherwise the ORM takes the parameters for the columns of a bulk insert.
+    .execution_options(dml_strategy="raw")
+)
 
 
 def add_notification(
@@ -40,19 +61,6 @@ def add_notifications(
         key: value.isoformat() if isinstance(value, datetime) else value
         for key, value in data.items()
     }
-    rows = (
-        select(
-            func.gen_random_uuid(),
-            User.id,
-            literal(kind, Notification.kind.type),
-            literal(resource_id),
-            literal(json_data, Notification.data.type),
-        )
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
-        # The lock skips a user who is being deleted, where the foreign key would raise an error.
-        .with_for_update(read=True, key_share=True)
-    )
-    column_names = ["id", "user_id", "kind", "resource_id", "data"]
-    statement = insert(Notification).from_select(column_names, rows).returning(Notification.id)
-    if notification_ids := db.session.scalars(statement).all():
+    values = {"user_ids": [*user_ids], "kind": kind, "resource_id": resource_id, "data": json_data}
+    if notification_ids := db.session.scalars(INSERT_NOTIFICATIONS, values).all():
         enqueue_after_commit(deliver_notifications, *map(str, notification_ids))

@@ -13,24 +13,32 @@ Nothing calls the card processor, SMTP or Redis while it holds one of them.
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from lastloaf.accounts.locks import lock_users
 from lastloaf.database import db
 from lastloaf.orders.models import Order
 
 
-def lock_order(order: Order) -> None:
-    """Lock `order` and its participants until the transaction ends, and reload its state."""
-    lock_users(order.buyer_id, order.store.owner_id)
-    lock_matching_orders(Order.id == order.id)
-
-
-def lock_matching_orders(condition: ColumnElement[bool]) -> Sequence[Order]:
-    return db.session.scalars(
+def select_orders_for_update(condition: ColumnElement[bool]) -> Select[Order]:
+    return (
         select(Order)
         .where(condition)
         .order_by(Order.id)
         .with_for_update(key_share=True, of=Order)
         .execution_options(populate_existing=True)
-    ).all()
+    )
+
+
+# Every change to an order runs this, so it is built once.
+LOCK_ORDER = select_orders_for_update(Order.id == bindparam("order_id"))
+
+
+def lock_order(order: Order) -> None:
+    """Lock `order` and its participants until the transaction ends, and reload its state."""
+    lock_users(order.buyer_id, order.store.owner_id)
+    db.session.scalars(LOCK_ORDER, {"order_id": order.id}).all()
+
+
+def lock_matching_orders(condition: ColumnElement[bool]) -> Sequence[Order]:
+    return db.session.scalars(select_orders_for_update(condition)).all()

@@ -56,7 +56,6 @@ def apply_payment_result(order: Order, payment_status: PaymentStatus) -> None:
 
 
 def record_charge(order: Order) -> None:
-    order.charged_at = get_current_time()
     if order.status is not OrderStatus.PENDING_PAYMENT:
         refund_late_payment(order)
     elif decrement_stock(order.listing_quantities):
@@ -66,10 +65,12 @@ def record_charge(order: Order) -> None:
 
 
 def mark_order_paid(order: Order) -> None:
+    now = get_current_time()
     apply_transition(
         order,
         OrderAction.PAY,
-        paid_at=order.charged_at,
+        charged_at=now,
+        paid_at=now,
         pickup_code=generate_pickup_code(order.store_id),
     )
     notify_operator(order, NotificationKind.NEW_ORDER)
@@ -78,12 +79,14 @@ def mark_order_paid(order: Order) -> None:
 
 
 def refund_sold_out_order(order: Order) -> None:
+    order.charged_at = get_current_time()
     apply_transition(order, OrderAction.CANCEL_UNPAID, cancel_reason=CancelReason.SOLD_OUT)
     refund_order(order, RefundActor.SYSTEM)
     notify_buyer(order, NotificationKind.CANCELLED)
 
 
 def refund_late_payment(order: Order) -> None:
+    order.charged_at = get_current_time()
     refund_order(order, RefundActor.SYSTEM)
     notify_buyer(order, NotificationKind.REFUNDED, amount_cents=order.total_cents)
     announce_order(order)

@@ -39,6 +39,14 @@ def test_refunded_units_do_not_count(client: FlaskClient) -> None:
     assert get_impact(client, order.buyer)["collectedItemCount"] == 2
 
 
+def test_refunded_units_save_nothing(client: FlaskClient) -> None:
+    listing = create_listing(original_price_cents=1000, price_cents=400)
+    order = create_order_in_status("completed", listing, quantity=3)
+    post_missing_item(client, order, create_agent())
+
+    assert get_impact(client, order.buyer)["savings"] == [{"currency": "USD", "savedCents": 1200}]
+
+
 def test_currencies_are_not_added_together(client: FlaskClient) -> None:
     buyer = create_order_in_status("completed").buyer
     euro_listing = create_listing(create_store(country_code="DE", currency="EUR"))

@@ -4,6 +4,7 @@ import { useGetMeQuery } from '../api';
 import { useCheckoutRecovery } from '../hooks/lifecycle/useCheckoutRecovery';
 import { useDevicePlace } from '../hooks/lifecycle/useDevicePlace';
 import { useDeviceRegistration } from '../hooks/lifecycle/useDeviceRegistration';
+import { useDialogCleanup } from '../hooks/lifecycle/useDialogCleanup';
 import { useIncomingLinks } from '../hooks/lifecycle/useIncomingLinks';
 import { useLanguageSync } from '../hooks/lifecycle/useLanguageSync';
 import { useLiveUpdates } from '../hooks/lifecycle/useLiveUpdates';
@@ -25,6 +26,7 @@ const AppLifecycle = () => {
   useCheckoutRecovery();
   useIncomingLinks();
   usePickupReminders();
+  useDialogCleanup();
 
   return null;
 };

@@ -4,6 +4,7 @@ import { locationPromptDismissed } from '../../src/redux/locationSlice';
 import { signOut } from '../../src/redux/signOut';
 import { buildId, buildSession, buildUser } from '../fakes/fixtures';
 import { callEndpoint, fakeApi, renderApp } from '../helpers';
+import { pressButton } from '../helpers/interactions';
 
 const id = buildId(1);
 const user = buildUser({ roles: ['buyer', 'operator', 'support'] });
@@ -158,4 +159,15 @@ describe('links', () => {
       expect(navigationRef.getCurrentRoute().name).toBe('OrderDetail'),
     );
   });
+});
+
+test('the end of a session closes an open dialog', async () => {
+  const { navigationRef, store } = await renderApp();
+  await act(async () => navigationRef.navigate('Menu'));
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(screen.queryByText('Sign out?')).toBeNull();
 });

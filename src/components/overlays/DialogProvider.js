@@ -6,7 +6,10 @@ import { DialogOpenContext } from './DialogOpenContext';
 
 const DialogContext = createContext(null);
 
-/** `confirm(options)` resolves to the user's choice; `alert(options)` when closed. */
+/**
+ * `confirm(options)` resolves to the user's choice and `alert(options)` when
+ * closed. `discardAll()` closes every dialog and leaves its promise pending.
+ */
 export const useDialog = () => useContext(DialogContext);
 
 /** Hosts the app's one dialog. Concurrent requests are shown in order. */
@@ -28,6 +31,7 @@ const DialogProvider = ({ children }) => {
         cancelTitle = t('actions.cancel'),
         ...options
       }) => enqueueRequest({ ...options, confirmTitle, cancelTitle }),
+      discardAll: () => setRequests([]),
     };
   }, [t]);
 

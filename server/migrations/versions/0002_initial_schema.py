@@ -390,9 +390,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_listings_unexpired",
         "listings",
-        ["store_id"],
+        ["store_id", "id"],
         unique=False,
-        postgresql_include=["status", "pickup_start", "id"],
+        postgresql_include=["status", "pickup_start"],
         postgresql_where=sa.text("listings.status <> 'expired'"),
     )
     op.create_table(
@@ -921,7 +921,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_listings_unexpired",
         table_name="listings",
-        postgresql_include=["status", "pickup_start", "id"],
+        postgresql_include=["status", "pickup_start"],
         postgresql_where=sa.text("listings.status <> 'expired'"),
     )
     op.drop_index(op.f("ix_listings_store_id_pickup_start_id"), table_name="listings")

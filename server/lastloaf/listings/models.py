@@ -84,7 +84,8 @@ class Listing(Entity):
         Index(
             "ix_listings_unexpired",
             "store_id",
-            postgresql_include=["status", "pickup_start", "id"],
+            "id",
+            postgresql_include=["status", "pickup_start"],
             postgresql_where=IS_UNEXPIRED,
         ),
         Index(None, "available_until", postgresql_where=IS_CURRENT),

@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, jsonify
-from sqlalchemy import ColumnElement, Row, Select, Text, cast, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, Text, and_, cast, select, tuple_
 
 from lastloaf.api.pagination import DEFAULT_PAGE_SIZE, decode_cursor, encode_cursor
 from lastloaf.database import db, get_current_time
@@ -62,10 +62,10 @@ def serialize_summary(row: Row[*tuple[Any, ...]], distance_km: float | None) -> 
 
 def select_sorted_keys(
     condition: ColumnElement[bool], cursor: str | None
-) -> Select[datetime, UUID]:
+) -> Select[datetime, UUID, UUID]:
     """Sort from ix_listings_unexpired alone, so that only a page's rows are read from the table."""
     sort_key = (Listing.pickup_start, Listing.id)
-    statement = select(*sort_key).where(condition, IS_ACTIVE).order_by(*sort_key)
+    statement = select(*sort_key, Listing.store_id).where(condition, IS_ACTIVE).order_by(*sort_key)
     if cursor:
         pickup_start, listing_id = decode_cursor(cursor, CURSOR_SCOPE)
         last_key = (datetime.fromisoformat(pickup_start), UUID(listing_id))
@@ -84,16 +84,20 @@ def list_offers(
 ) -> Response:
     """Return the on-sale listings that match `condition`, earliest pickup first."""
     keys = select_sorted_keys(condition, cursor).subquery()
+    # With store_id, the join reads the index pages that the sort has just cached.
+    is_key_row = and_(Listing.store_id == keys.c.store_id, Listing.id == keys.c.id)
     statement = (
         select(*LISTING_COLUMNS, *STORE_COLUMNS, Listing.lat, Listing.lng)
-        .join_from(keys, Listing, Listing.id == keys.c.id)
+        .join_from(keys, Listing, is_key_row)
         .join(Listing.store)
         .where(build_on_sale_condition(get_current_time()), Store.status == StoreStatus.ACTIVE)
     )
     if excluded_allergens:
         statement = statement.where(build_allergen_condition(excluded_allergens))
 
-    rows = db.session.execute(statement.order_by(*keys.c).limit(limit + 1)).all()
+    rows = db.session.execute(
+        statement.order_by(keys.c.pickup_start, keys.c.id).limit(limit + 1)
+    ).all()
     origin = None if lat is None or lng is None else Point(lat, lng)
     items = [
         serialize_summary(row, get_rounded_distance_km(origin, Point(row.lat, row.lng)))

@@ -82,17 +82,17 @@ def combine_faults(*faults: Fault) -> Iterator[None]:
 def define_faults(stack: LiveStack, postgresql: Service, broker: Service) -> dict[str, Fault]:
     kill_worker = partial(kill_process, stack.worker)
     flush_redis = partial(flush_redis_repeatedly, broker.url)
-    stop_mail = partial(stop_smtp, stack.smtp_sink)
-    break_processor = partial(inject_processor_faults, stack.sandbox_url)
-    break_all_of_processor = partial(
-        break_processor, **PROCESSOR_TIMEOUTS, **PROCESSOR_ERRORS, **WEBHOOK_FAULTS
+    stop_mail_server = partial(stop_smtp, stack.smtp_sink)
+    inject_faults = partial(inject_processor_faults, stack.sandbox_url)
+    inject_all_processor_faults = partial(
+        inject_faults, **PROCESSOR_TIMEOUTS, **PROCESSOR_ERRORS, **WEBHOOK_FAULTS
     )
     # SIGQUIT is PostgreSQL's immediate shutdown, so the restart goes through crash recovery.
     return {
         "worker killed": kill_worker,
         "PostgreSQL crashed": partial(kill_process, postgresql.process, signal.SIGQUIT),
         "worker, Redis, SMTP and processor at once": partial(
-            combine_faults, break_all_of_processor, stop_mail, flush_redis, kill_worker
+            combine_faults, inject_all_processor_faults, stop_mail_server, flush_redis, kill_worker
         ),
         "API and beat killed": partial(
             combine_faults, partial(kill_process, stack.beat), partial(kill_process, stack.api)
@@ -100,8 +100,8 @@ def define_faults(stack: LiveStack, postgresql: Service, broker: Service) -> dic
         "Redis killed": partial(kill_process, broker.process),
         "Redis frozen": partial(freeze_process, broker.process),
         "Redis flushed": flush_redis,
-        "SMTP down": stop_mail,
-        "processor times out": partial(break_processor, **PROCESSOR_TIMEOUTS),
-        "processor fails before and after succeeding": partial(break_processor, **PROCESSOR_ERRORS),
-        "webhooks dropped, repeated and reordered": partial(break_processor, **WEBHOOK_FAULTS),
+        "SMTP down": stop_mail_server,
+        "processor times out": partial(inject_faults, **PROCESSOR_TIMEOUTS),
+        "processor fails before and after succeeding": partial(inject_faults, **PROCESSOR_ERRORS),
+        "webhooks dropped, repeated and reordered": partial(inject_faults, **WEBHOOK_FAULTS),
     }

@@ -10,18 +10,18 @@ from typing import Any
 def load_catalog(language: str) -> dict[str, str]:
     """Return the text of `locales/<language>.toml` by dotted key."""
     source = files("lastloaf.emails").joinpath("locales", f"{language}.toml").read_text("utf-8")
-    return _flatten_table(tomllib.loads(source))
+    return flatten_table(tomllib.loads(source))
 
 
 def translate(language: str, key: str, /, **values: object) -> str:
     return load_catalog(language)[key].format_map(values)
 
 
-def _flatten_table(table: dict[str, Any], prefix: str = "") -> dict[str, str]:
+def flatten_table(table: dict[str, Any], prefix: str = "") -> dict[str, str]:
     catalog = {}
     for key, value in table.items():
         if isinstance(value, dict):
-            catalog.update(_flatten_table(value, f"{prefix}{key}."))
+            catalog.update(flatten_table(value, f"{prefix}{key}."))
         else:
             catalog[f"{prefix}{key}"] = value
     return catalog

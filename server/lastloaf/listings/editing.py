@@ -1,4 +1,4 @@
-"""An operator's changes to listings. Each public function commits."""
+"""Creating, updating and deleting a listing for its operator. Each of the three commits."""
 
 from typing import Any, NamedTuple
 
@@ -36,9 +36,9 @@ def create_listing(store: Store, *, status: ListingStatus, **fields: Any) -> Lis
     listing = Listing(store=store, currency=store.currency, status=ListingStatus.DRAFT, **fields)
     listing.quantity_left = listing.quantity_total
     listing.available_until = listing.available_until or listing.pickup_end
-    _normalize_declarations(listing)
+    normalize_declarations(listing)
     rules.validate_listing(listing)
-    _change_status(listing, status)
+    change_status(listing, status)
     attach_photos(store.owner_id, listing.photo_ids)
     db.session.add(listing)
     announce_offer(listing, AnnouncementReason.NEW_OFFER)
@@ -49,12 +49,12 @@ def create_listing(store: Store, *, status: ListingStatus, **fields: Any) -> Lis
 def update_listing(
     listing: Listing, *, status: ListingStatus | None = None, **changes: Any
 ) -> Listing:
-    _lock_for_editing(listing)
+    lock_listing_for_editing(listing)
     attach_photos(listing.store.owner_id, changes.get("photo_ids", []))
-    previous = _take_snapshot(listing)
+    previous = build_snapshot(listing)
     previous_start, previous_available_until = listing.pickup_start, listing.available_until
 
-    _apply_changes(listing, changes)
+    apply_changes(listing, changes)
     rules.validate_listing(listing)
     if listing.status is not ListingStatus.DRAFT:
         if listing.pickup_start != previous_start:
@@ -62,16 +62,16 @@ def update_listing(
         if listing.available_until != previous_available_until:
             rules.validate_still_available(listing)
     if status is not None:
-        _change_status(listing, status)
+        change_status(listing, status)
     sync_stock_status(listing)
 
-    _send_change_signals(listing, previous)
+    send_change_signals(listing, previous)
     db.session.commit()
     return listing
 
 
 def delete_listing(listing: Listing) -> None:
-    _lock_for_editing(listing)
+    lock_listing_for_editing(listing)
     listing.status = ListingStatus.EXPIRED
     listing.deleted_at = get_current_time()
     db.session.flush()
@@ -86,13 +86,13 @@ def copy_store_fields(store: Store) -> None:
         listing.currency = store.currency
 
 
-def _lock_for_editing(listing: Listing) -> None:
+def lock_listing_for_editing(listing: Listing) -> None:
     lock_store_for_editing(listing.store)
     if not lock_listings(Listing.id == listing.id, Listing.deleted_at.is_(None)):
         raise NotFoundError(f"listing {listing.id} does not exist")
 
 
-def _apply_changes(listing: Listing, changes: dict[str, Any]) -> None:
+def apply_changes(listing: Listing, changes: dict[str, Any]) -> None:
     quantity_sold = listing.quantity_total - listing.quantity_left
     if changes.get("quantity_total", quantity_sold) < quantity_sold:
         message = f"quantityTotal {changes['quantity_total']} is below the {quantity_sold} sold"
@@ -105,11 +105,11 @@ def _apply_changes(listing: Listing, changes: dict[str, Any]) -> None:
         setattr(listing, name, value)
     listing.quantity_left = listing.quantity_total - quantity_sold
     listing.available_until = listing.available_until or listing.pickup_end
-    _normalize_declarations(listing)
+    normalize_declarations(listing)
     listing.copy_search_fields()
 
 
-def _normalize_declarations(listing: Listing) -> None:
+def normalize_declarations(listing: Listing) -> None:
     listing.may_contain_allergens = [
         allergen
         for allergen in listing.may_contain_allergens or []
@@ -119,7 +119,7 @@ def _normalize_declarations(listing: Listing) -> None:
         listing.expiry_type = None
 
 
-def _change_status(listing: Listing, status: ListingStatus) -> None:
+def change_status(listing: Listing, status: ListingStatus) -> None:
     if listing.status not in STATUS_SOURCES.get(status, ()):
         message = f"listing {listing.id} cannot change from {listing.status} to {status}"
         raise ConflictError(message, code="invalidListingStatus")
@@ -132,7 +132,7 @@ def _change_status(listing: Listing, status: ListingStatus) -> None:
     listing.status = status
 
 
-def _take_snapshot(listing: Listing) -> ListingSnapshot:
+def build_snapshot(listing: Listing) -> ListingSnapshot:
     return ListingSnapshot(
         status=listing.status,
         price_cents=listing.price_cents,
@@ -141,9 +141,9 @@ def _take_snapshot(listing: Listing) -> ListingSnapshot:
     )
 
 
-def _send_change_signals(listing: Listing, previous: ListingSnapshot) -> None:
+def send_change_signals(listing: Listing, previous: ListingSnapshot) -> None:
     db.session.flush()
-    current = _take_snapshot(listing)
+    current = build_snapshot(listing)
     added_allergens = (
         current.allergens | (current.may_contain_allergens - previous.may_contain_allergens)
     ) - previous.allergens

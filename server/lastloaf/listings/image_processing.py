@@ -37,33 +37,33 @@ class EncodedImage(NamedTuple):
 def encode_image(file: IO[bytes]) -> EncodedImage:
     """Return upright sRGB JPEGs without metadata. The content decides the input format."""
     try:
-        image = _decode_image(file)
+        image = decode_image(file)
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         raise ImageTooLargeError(f"file exceeds {MAX_PIXEL_COUNT} pixels") from error
     # Pillow and libheif report corrupt input through all of these.
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise UnsupportedImageError("file is not a valid JPEG, PNG, WebP or HEIC image") from error
-    return EncodedImage(card=_encode_card(image), full=_encode_jpeg(image, FULL_QUALITY))
+    return EncodedImage(card=encode_card(image), full=encode_jpeg(image, FULL_QUALITY))
 
 
-def _decode_image(file: IO[bytes]) -> Image.Image:
+def decode_image(file: IO[bytes]) -> Image.Image:
     image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
-    _check_dimensions(*image.size)
+    check_dimensions(*image.size)
     # Only JPEG can decode at a fraction of its size; other formats ignore this.
-    factor = _get_reduction_factor(image)
+    factor = get_reduction_factor(image)
     image.draft(None, (ceil(image.width / factor), ceil(image.height / factor)))
-    image = _reduce_to_rgba(image)
+    image = reduce_to_rgba(image)
     image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS))
-    return _convert_to_srgb(ImageOps.exif_transpose(image))
+    return convert_to_srgb(ImageOps.exif_transpose(image))
 
 
-def _get_reduction_factor(image: Image.Image) -> int:
+def get_reduction_factor(image: Image.Image) -> int:
     return max(1, max(image.size) // FULL_EDGE_PIXELS)
 
 
-def _reduce_to_rgba(image: Image.Image) -> Image.Image:
+def reduce_to_rgba(image: Image.Image) -> Image.Image:
     """Shrink strip by strip, as converting or resizing a whole image copies it at full size."""
-    factor = _get_reduction_factor(image)
+    factor = get_reduction_factor(image)
     reduced_image = Image.new("RGBA", (ceil(image.width / factor), ceil(image.height / factor)))
     strip_height = STRIP_ROW_COUNT * factor
     for top in range(0, image.height, strip_height):
@@ -76,7 +76,7 @@ def _reduce_to_rgba(image: Image.Image) -> Image.Image:
     return reduced_image
 
 
-def _check_dimensions(width: int, height: int) -> None:
+def check_dimensions(width: int, height: int) -> None:
     if width * height > MAX_PIXEL_COUNT or max(width, height) > MAX_EDGE_PIXELS:
         raise ImageTooLargeError(
             f"file is {width}x{height} pixels; the limits are {MAX_PIXEL_COUNT} pixels in total "
@@ -84,7 +84,7 @@ def _check_dimensions(width: int, height: int) -> None:
         )
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
+def convert_to_srgb(image: Image.Image) -> Image.Image:
     # Pasting onto a new image flattens transparency and leaves all metadata behind.
     flattened_image = Image.new("RGB", image.size, "white")
     flattened_image.paste(image, mask=image)
@@ -99,17 +99,17 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
     return flattened_image
 
 
-def _encode_card(image: Image.Image) -> bytes:
+def encode_card(image: Image.Image) -> bytes:
     card_image = image.copy()
     for edge_pixels, quality in CARD_ENCODINGS:
         card_image.thumbnail((edge_pixels, edge_pixels))
-        content = _encode_jpeg(card_image, quality)
+        content = encode_jpeg(card_image, quality)
         if len(content) <= MAX_CARD_BYTES:
             break
     return content
 
 
-def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
+def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=quality, optimize=True, progressive=True)
     return output.getvalue()

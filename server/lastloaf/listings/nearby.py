@@ -35,8 +35,8 @@ def list_nearby_offers(
     limit: int,
 ) -> Response:
     patterns = build_like_patterns(query)
-    last_key = _parse_cursor(cursor) if cursor else FIRST_SORT_KEY
-    statement = _build_statement(
+    last_key = parse_cursor(cursor) if cursor else FIRST_SORT_KEY
+    statement = build_statement(
         has_category=category is not None,
         pattern_count=len(patterns),
         collect_now=collect_now,
@@ -65,14 +65,14 @@ def list_nearby_offers(
     return jsonify(items=items, nextCursor=next_cursor)
 
 
-def _parse_cursor(cursor: str) -> tuple[int, datetime, UUID]:
+def parse_cursor(cursor: str) -> tuple[int, datetime, UUID]:
     distance_hm, pickup_start, listing_id = decode_cursor(cursor, CURSOR_SCOPE)
     return int(distance_hm), datetime.fromisoformat(pickup_start), UUID(listing_id)
 
 
 # Building a statement costs more than running it, so each combination of filters is built once.
 @cache
-def _build_statement(
+def build_statement(
     *, has_category: bool, pattern_count: int, collect_now: bool, has_allergen_filter: bool
 ) -> Select[Any]:
     conditions: list[ColumnElement[bool]] = [

@@ -23,29 +23,29 @@ def cover_ring(center: Point, inner_km: float, outer_km: float) -> list[Bounding
     inner_angle = (inner_km - PADDING_KM) / EARTH_RADIUS_KM
     outer_angle = (outer_km + PADDING_KM) / EARTH_RADIUS_KM
     edges = [
-        _clamp(center.lat + degrees(outer_angle) * (2 * index / STRIP_COUNT - 1), -90, 90)
+        clamp_value(center.lat + degrees(outer_angle) * (2 * index / STRIP_COUNT - 1), -90, 90)
         for index in range(STRIP_COUNT + 1)
     ]
-    widest_lat = degrees(asin(_clamp(sin(radians(center.lat)) / cos(outer_angle), -1, 1)))
+    widest_lat = degrees(asin(clamp_value(sin(radians(center.lat)) / cos(outer_angle), -1, 1)))
 
     boxes: list[BoundingBox] = []
     for south, north in pairwise(edges):
-        outer = _get_lng_offset(center, outer_angle, _clamp(widest_lat, south, north))
-        inner = min(_get_lng_offset(center, inner_angle, edge) for edge in (south, north))
-        boxes += _wrap_box(BoundingBox(center.lng - outer, south, center.lng - inner, north))
-        boxes += _wrap_box(BoundingBox(center.lng + inner, south, center.lng + outer, north))
+        outer = get_lng_offset(center, outer_angle, clamp_value(widest_lat, south, north))
+        inner = min(get_lng_offset(center, inner_angle, edge) for edge in (south, north))
+        boxes += wrap_box(BoundingBox(center.lng - outer, south, center.lng - inner, north))
+        boxes += wrap_box(BoundingBox(center.lng + inner, south, center.lng + outer, north))
     return boxes
 
 
-def _get_lng_offset(center: Point, angle: float, lat: float) -> float:
+def get_lng_offset(center: Point, angle: float, lat: float) -> float:
     """Return the degrees of longitude, 0 to 180, that a circle spans on each side at `lat`."""
     haversine = (sin(angle / 2) ** 2 - sin(radians(lat - center.lat) / 2) ** 2) / (
         cos(radians(center.lat)) * cos(radians(lat))
     )
-    return degrees(2 * asin(sqrt(_clamp(haversine, 0, 1))))
+    return degrees(2 * asin(sqrt(clamp_value(haversine, 0, 1))))
 
 
-def _wrap_box(box: BoundingBox) -> Iterator[BoundingBox]:
+def wrap_box(box: BoundingBox) -> Iterator[BoundingBox]:
     """Yield the box, and its copy on the other side if it reaches the antimeridian."""
     yield box
     if box.west <= -180:
@@ -54,5 +54,5 @@ def _wrap_box(box: BoundingBox) -> Iterator[BoundingBox]:
         yield box._replace(west=box.west - 360, east=box.east - 360)
 
 
-def _clamp(value: float, minimum: float, maximum: float) -> float:
+def clamp_value(value: float, minimum: float, maximum: float) -> float:
     return max(minimum, min(value, maximum))

@@ -90,7 +90,7 @@ def collect_rows(
         ring = {
             "min_hm": min_hm,
             "max_hm": max_hm,
-            "boxes": _format_ring_boxes(center, min_hm, max_hm),
+            "boxes": format_ring_boxes(center, min_hm, max_hm),
             "row_count": row_count - len(rows),
         }
         rows += db.session.connection().execute(statement, parameters | ring).all()
@@ -98,7 +98,7 @@ def collect_rows(
     return rows
 
 
-def _format_ring_boxes(center: Point, min_hm: int, max_hm: int) -> str:
+def format_ring_boxes(center: Point, min_hm: int, max_hm: int) -> str:
     """Return a box[] literal that covers every distance that rounds into the range."""
     boxes = cover_ring(
         center, (min_hm - 0.5) / HECTOMETRES_PER_KM, (max_hm + 0.5) / HECTOMETRES_PER_KM

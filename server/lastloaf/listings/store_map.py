@@ -27,7 +27,7 @@ class MapStore:
 
 def list_map_stores(center: Point, radius_km: float) -> list[MapStore]:
     rows = collect_rows(
-        _build_statement(), {}, center=center, radius_km=radius_km, row_count=MAX_MAP_STORE_COUNT
+        build_statement(), {}, center=center, radius_km=radius_km, row_count=MAX_MAP_STORE_COUNT
     )
     return [
         MapStore(
@@ -43,7 +43,7 @@ def list_map_stores(center: Point, radius_km: float) -> list[MapStore]:
 
 
 @cache
-def _build_statement() -> Select[Any]:
+def build_statement() -> Select[Any]:
     candidates, is_in_ring = select_ring_listings((Listing.store_id,))
     sort_columns = (candidates.c.distance_hm, candidates.c.store_id)
     counts = (

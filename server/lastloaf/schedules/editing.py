@@ -1,4 +1,4 @@
-"""Creating, changing and deleting schedules. Each public function commits."""
+"""Creating, updating and deleting a schedule. Each of the three commits."""
 
 from datetime import date, datetime
 from typing import Any
@@ -27,7 +27,7 @@ def create_schedule(store: Store, listing_id: UUID, **values: Any) -> Schedule:
     if not listings:
         raise NotFoundError(f"listing {listing_id} does not exist")
     schedule = Schedule(store=store, listing=listings[0], **values)
-    _validate_times(schedule)
+    validate_times(schedule)
     reset_next_occurrence(schedule)
     db.session.add(schedule)
     db.session.commit()
@@ -42,7 +42,7 @@ def update_schedule(
         setattr(schedule, name, value)
     if is_skipped_today is not None:
         schedule.skipped_date = get_store_date(schedule.store) if is_skipped_today else None
-    _validate_times(schedule)
+    validate_times(schedule)
     # Any other change keeps an occurrence that is due but that the worker has not reached.
     if (schedule.weekdays, schedule.publish_time) != previous_recurrence:
         reset_next_occurrence(schedule)
@@ -59,7 +59,7 @@ def delete_listing_schedules(listing: Listing) -> None:
     db.session.execute(delete(Schedule).where(Schedule.listing_id == listing.id))
 
 
-def _validate_times(schedule: Schedule) -> None:
+def validate_times(schedule: Schedule) -> None:
     start_time = schedule.pickup_start_time
     if schedule.pickup_end_time == start_time:
         message = f"pickupEndTime equals pickupStartTime {start_time}"

@@ -1,4 +1,4 @@
-"""An owner's changes to a store. Each public function commits."""
+"""Creating and updating a store for its owner. Both commit."""
 
 from typing import Any
 
@@ -34,7 +34,7 @@ def create_store(
         **region._asdict(),
         **fields,
     )
-    _validate_default_window(store)
+    validate_default_window(store)
     owner.grant_role(Role.OPERATOR)
     db.session.add(store)
     db.session.commit()
@@ -54,13 +54,13 @@ def update_store(
 
     for name, value in (changes | region._asdict()).items():
         setattr(store, name, value)
-    _validate_default_window(store)
+    validate_default_window(store)
     store_updated.send(store)
     db.session.commit()
     return store
 
 
-def _validate_default_window(store: Store) -> None:
+def validate_default_window(store: Store) -> None:
     # An end before the start is valid: the window ends on the next day.
     if store.default_pickup_end == store.default_pickup_start:
         message = f"defaultPickupEnd equals defaultPickupStart {store.default_pickup_start}"

@@ -38,7 +38,7 @@ def resolve_changed_region(
     store: Store, point: Point, country_code: str | None, time_zone: str | None
 ) -> Region:
     """Keep the store's values unless they are given or the pin moves to another region."""
-    if point == store.point or _is_same_region(point, store.point):
+    if point == store.point or is_same_region(point, store.point):
         country_code = country_code or store.country_code
         if country_code == store.country_code:
             return Region(country_code, time_zone or store.time_zone, store.currency)
@@ -52,7 +52,7 @@ def resolve_changed_region(
     return region
 
 
-def _is_same_region(*points: Point) -> bool:
+def is_same_region(*points: Point) -> bool:
     towns = map(find_nearest_town, points)
     return len({town and (town.country_code, town.time_zone) for town in towns}) == 1
 

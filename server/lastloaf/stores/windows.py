@@ -37,7 +37,7 @@ def build_pickup_window(
 
 def get_next_default_window(store: Store) -> PickupWindow:
     """Return what can still be published of the store's current or next default window."""
-    earliest_start = _get_earliest_suggested_start()
+    earliest_start = get_earliest_suggested_start()
     # Yesterday's window may run past midnight.
     local_date = earliest_start.astimezone(store.zone_info).date() - timedelta(days=1)
     while True:
@@ -49,7 +49,7 @@ def get_next_default_window(store: Store) -> PickupWindow:
         local_date += timedelta(days=1)
 
 
-def _get_earliest_suggested_start() -> datetime:
+def get_earliest_suggested_start() -> datetime:
     """Return a round time that stays valid for one interval, which leaves time to submit."""
     start = get_current_time() + MIN_PICKUP_LEAD_TIME + 2 * SUGGESTED_START_INTERVAL
     start_of_hour = start.replace(minute=0, second=0, microsecond=0)

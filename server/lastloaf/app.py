@@ -38,6 +38,7 @@ from lastloaf.signal_receivers import connect_signal_receivers
 from lastloaf.stores import commands as store_commands
 from lastloaf.stores import routes as store_routes
 from lastloaf.support import routes as support_routes
+from lastloaf.transactions import end_request_transaction
 from lastloaf.webhooks import routes as webhook_routes
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -107,5 +108,6 @@ def init_database(app: Flask, config: Config) -> None:
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
+    app.after_request(end_request_transaction)
     with app.app_context():
         ping_idle_connections(db.engine)

@@ -11,8 +11,8 @@ from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from lastloaf.config import Config
-from lastloaf.database import run_after_commit
 from lastloaf.extensions import REDIS_TIMEOUTS
+from lastloaf.transactions import run_after_commit
 
 logger = logging.getLogger(__name__)
 

@@ -1,6 +1,5 @@
-"""The SQLAlchemy session, the model base class and work deferred until a commit."""
+"""The SQLAlchemy session, the model base classes and the clock that their rows use."""
 
-from collections.abc import Callable
 from contextlib import suppress
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -8,12 +7,9 @@ from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session as FlaskSession
-from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import DeclarativeBase, Mapped, Session, SessionTransaction, mapped_column
-
-AFTER_COMMIT_KEY = "after_commit_callbacks"
-IS_COMMITTED_KEY = "is_committed"
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 
 def get_current_time() -> datetime:
@@ -66,27 +62,3 @@ db = SQLAlchemy(
     metadata=Base.metadata,
     session_options={"class_": DisconnectTolerantSession, "expire_on_commit": False},
 )
-
-
-def run_after_commit(callback: Callable[[], object]) -> None:
-    """Call `callback` once the current transaction commits; a rollback discards it.
-
-    `callback` runs with no row lock or connection held, and must not use this session.
-    """
-    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
-
-
-@event.listens_for(Session, "after_commit")
-def mark_committed(session: Session) -> None:
-    if not session.in_nested_transaction():
-        session.info[IS_COMMITTED_KEY] = True
-
-
-# after_commit fires before the connection is released, so a slow Redis would exhaust the pool.
-@event.listens_for(Session, "after_transaction_end")
-def run_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        callbacks = session.info.pop(AFTER_COMMIT_KEY, [])
-        if session.info.pop(IS_COMMITTED_KEY, False):
-            for callback in callbacks:
-                callback()

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from lastloaf.background import enqueue_after_commit
 from lastloaf.database import Entity, db, get_current_time
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 # Longer than an SMTP exchange in which every step reaches its timeout.
 LEASE_DURATION = timedelta(minutes=2)

@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 
 import pytest
+from flask import Flask
 from flask.testing import FlaskClient
 from sqlalchemy import URL, Engine, NullPool, create_engine, func, select, text
 
@@ -52,3 +53,25 @@ def test_connection_has_transactions_again_after_a_route_without_one(client: Fla
     client.get("/listings?lat=0&lng=0", headers=build_auth_headers(create_user()))
 
     assert not db.session.connection().connection.dbapi_connection.autocommit
+
+
+def test_read_requests_keep_their_statements_prepared(client: FlaskClient) -> None:
+    headers = build_auth_headers(create_user())
+    db.engine.dispose()
+
+    # psycopg prepares a statement at its sixth execution.
+    for _ in range(6):
+        client.get("/me", headers=headers)
+
+    statements = db.session.scalars(text("SELECT statement FROM pg_prepared_statements"))
+    assert any("FROM users" in statement for statement in statements)
+
+
+def test_request_teardown_tolerates_a_lost_connection(app: Flask) -> None:
+    with app.app_context():
+        session = db.session()
+        backend_id = session.scalar(select(func.pg_backend_pid()))
+        with db.engine.connect() as connection:
+            connection.execute(select(func.pg_terminate_backend(backend_id, 10_000)))
+
+    assert not session.in_transaction()

@@ -1,17 +1,14 @@
 """Route decorators that read the bearer token's user from the database on each request."""
 
 from collections.abc import Callable
-from contextlib import suppress
 from functools import wraps
 from typing import ParamSpec, TypeVar, cast
 
 from flask import g, request
-from sqlalchemy.exc import OperationalError
 
 from lastloaf.accounts.models import Role, User
 from lastloaf.accounts.tokens import TokenClaims, check_token_version, decode_token, get_token_user
 from lastloaf.errors import ForbiddenError, UnauthorizedError
-from lastloaf.read_transactions import end_read_transaction
 
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
@@ -23,11 +20,7 @@ def login_required(view: Callable[Parameters, ResultT]) -> Callable[Parameters, 
         claims = decode_bearer_token()
         g.current_user = get_token_user(claims.user_id, claims.token_version)
         g.token_claims = claims
-        response = view(*args, **kwargs)
-        # The response is complete and nothing is left to write, so a lost connection is harmless.
-        with suppress(OperationalError):
-            end_read_transaction()
-        return response
+        return view(*args, **kwargs)
 
     return authenticate_request
 

@@ -14,7 +14,7 @@ from lastloaf.accounts.tokens import UserSession, create_token
 from lastloaf.database import db, get_current_time
 from lastloaf.errors import UnauthorizedError
 from lastloaf.languages import Language
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 
 def request_email_link(email: str, language: Language) -> str:

@@ -12,7 +12,7 @@ from lastloaf.accounts.users import find_user_by_email
 from lastloaf.database import db, get_current_time
 from lastloaf.errors import ConflictError, InvalidFieldError, UnauthorizedError
 from lastloaf.languages import Language
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=15)
 

@@ -28,7 +28,7 @@ from lastloaf.listings.image_processing import (
 )
 from lastloaf.listings.models import Photo
 from lastloaf.listings.photo_urls import PhotoSize
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)
 DELETION_BATCH_SIZE = 200

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from flask import current_app
 
-from lastloaf.database import run_after_commit
+from lastloaf.transactions import run_after_commit
 
 
 class SocketEvent(StrEnum):

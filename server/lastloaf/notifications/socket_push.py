@@ -11,7 +11,7 @@ from lastloaf.database import db, get_current_time
 from lastloaf.gateways.push import PushMessage
 from lastloaf.notifications.events import SocketEvent, get_device_room, publish_event
 from lastloaf.notifications.models import Device
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 # Every reinstallation generates a new token, so the oldest ones are removed.
 MAX_DEVICES_PER_USER = 10

@@ -17,7 +17,7 @@ from lastloaf.errors import ServiceUnavailableError, UnauthorizedError
 from lastloaf.extensions import socketio
 from lastloaf.notifications.device_tokens import is_device_token
 from lastloaf.notifications.events import get_device_room, get_user_room
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 logger = logging.getLogger(__name__)
 

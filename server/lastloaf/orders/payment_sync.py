@@ -20,7 +20,7 @@ from lastloaf.orders.pickup_codes import generate_pickup_code
 from lastloaf.orders.refunds import refund_order
 from lastloaf.orders.transitions import OrderAction, apply_transition
 from lastloaf.payments.models import RefundActor
-from lastloaf.read_transactions import end_read_transaction
+from lastloaf.transactions import end_read_transaction
 
 
 def sync_payment_intent(payment_intent_id: str) -> None:

@@ -7,10 +7,10 @@ from lastloaf.database import db
 from lastloaf.errors import ConflictError
 from lastloaf.gateways import get_gateways
 from lastloaf.notifications.events import emit_store_update
-from lastloaf.read_transactions import end_read_transaction
 from lastloaf.stores.lifecycle import activate_store, deactivate_store
 from lastloaf.stores.models import Store, StoreStatus
 from lastloaf.stores.queries import lock_store_for_editing
+from lastloaf.transactions import end_read_transaction
 
 RETURN_PATH = "/payouts/return"
 REFRESH_PATH = "/payouts/refresh"

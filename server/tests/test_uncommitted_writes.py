@@ -7,15 +7,15 @@ from flask.testing import FlaskClient
 from sqlalchemy import select, text, update
 from sqlalchemy.exc import OperationalError
 
-from lastloaf.accounts.authentication import get_current_user, login_required
 from lastloaf.accounts.models import User
-from lastloaf.database import DisconnectTolerantSession, db, run_after_commit
-from lastloaf.read_transactions import UncommittedWriteError
+from lastloaf.database import DisconnectTolerantSession, db
+from lastloaf.transactions import run_after_commit
 from tests.accounts.factories import build_auth_headers, create_user
+from tests.responses import get_error
 
 
 def assign_attribute() -> None:
-    get_current_user().display_name = "Changed"
+    db.session.scalars(select(User)).one().display_name = "Changed"
 
 
 def flush_attribute() -> None:
@@ -28,7 +28,7 @@ def add_row() -> None:
 
 
 def delete_row() -> None:
-    db.session.delete(get_current_user())
+    db.session.delete(db.session.scalars(select(User)).one())
 
 
 def execute_update() -> None:
@@ -48,14 +48,8 @@ def register_callback() -> None:
     run_after_commit(lambda: None)
 
 
-def call_signed_in_view(app: Flask, view: Callable[[], None]) -> None:
-    headers = build_auth_headers(create_user(display_name="Ada"))
-    with app.app_context(), app.test_request_context(headers=headers):
-        login_required(view)()
-
-
 @pytest.mark.parametrize(
-    "view",
+    "write",
     [
         assign_attribute,
         flush_attribute,
@@ -68,11 +62,19 @@ def call_signed_in_view(app: Flask, view: Callable[[], None]) -> None:
     ],
 )
 def test_view_that_omits_its_commit_fails_and_saves_nothing(
-    app: Flask, view: Callable[[], None]
+    app: Flask, client: FlaskClient, monkeypatch: pytest.MonkeyPatch, write: Callable[[], None]
 ) -> None:
-    with pytest.raises(UncommittedWriteError):
-        call_signed_in_view(app, view)
+    def write_and_respond() -> tuple[str, int]:
+        write()
+        return "", 204
 
+    create_user(display_name="Ada")
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setitem(app.view_functions, "health.check_health", write_and_respond)
+
+    response = client.get("/health")
+
+    assert get_error(response) == (500, "internalError")
     assert db.session.scalars(select(User.display_name)).all() == ["Ada"]
 
 
@@ -87,15 +89,3 @@ def test_connection_lost_at_commit_fails_only_a_write(
         response = client.open("/me", method=method, json={"language": "es"}, headers=headers)
 
     assert response.status_code == expected_status
-
-
-def test_read_requests_keep_their_statements_prepared(client: FlaskClient) -> None:
-    headers = build_auth_headers(create_user())
-    db.engine.dispose()
-
-    # psycopg prepares a statement at its sixth execution.
-    for _ in range(6):
-        client.get("/me", headers=headers)
-
-    statements = db.session.scalars(text("SELECT statement FROM pg_prepared_statements"))
-    assert any("FROM users" in statement for statement in statements)

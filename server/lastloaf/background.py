@@ -1,10 +1,8 @@
-"""Work that runs outside the request's greenlet: Celery tasks and CPU-bound calls."""
+"""Celery's configuration, and queueing a task from a transaction."""
 
 import logging
-from collections.abc import Callable
-from typing import Any, TypeVar, cast
+from typing import Any
 
-import gevent
 from celery import Celery, Task
 from flask import Flask
 from kombu import Queue
@@ -16,7 +14,6 @@ from lastloaf.transactions import run_after_commit
 
 logger = logging.getLogger(__name__)
 
-ResultT = TypeVar("ResultT")
 
 EMAIL_TASK_PATTERNS = ("lastloaf.accounts.tasks.*", "lastloaf.notifications.tasks.*")
 
@@ -67,8 +64,3 @@ def enqueue_after_commit(task: "Task[..., Any]", *arguments: str) -> None:
             logger.warning("could not enqueue task %s: %s", task.name, error)
 
     run_after_commit(enqueue_task)
-
-
-def run_in_thread(function: Callable[[], ResultT]) -> ResultT:
-    """Run CPU-bound `function` on a native thread, so the worker's sockets stay responsive."""
-    return cast(ResultT, gevent.get_hub().threadpool.apply(function))

@@ -4,7 +4,7 @@ import unicodedata
 
 from werkzeug.security import check_password_hash, generate_password_hash
 
-from lastloaf.background import run_in_thread
+from lastloaf.native_threads import run_in_thread
 
 
 def hash_password(password: str) -> str:

@@ -10,7 +10,6 @@ from sqlalchemy import delete, or_, select, update
 
 from lastloaf.accounts.locks import lock_acting_user
 from lastloaf.accounts.models import User
-from lastloaf.background import run_in_thread
 from lastloaf.database import db, get_current_time
 from lastloaf.errors import (
     ApiError,
@@ -28,6 +27,7 @@ from lastloaf.listings.image_processing import (
 )
 from lastloaf.listings.models import Photo
 from lastloaf.listings.photo_urls import PhotoSize
+from lastloaf.native_threads import run_in_thread
 from lastloaf.transactions import end_read_transaction
 
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)

@@ -30,6 +30,9 @@ def init_celery(app: Flask, config: Config) -> "Celery[Any]":
         broker_transport_options={
             "global_keyprefix": config.redis_key_prefix,
             "max_retries": 0,
+            # The outbox replaces a lost message. kombu's own record of unacknowledged ones costs
+            # two Redis calls each, and restoring them crashes the worker when Redis is lost.
+            "ack_emulation": False,
             **REDIS_TIMEOUTS,
         },
         broker_connection_retry_on_startup=True,

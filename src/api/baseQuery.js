@@ -4,8 +4,6 @@ import { toApiError } from './apiError';
 
 export const tokenRejected = createAction('session/tokenRejected');
 
-const getToken = state => state.session.token;
-
 const serializeParams = (params = {}) =>
   Object.fromEntries(
     Object.entries(params)
@@ -25,7 +23,7 @@ export const baseQuery = async (
   { dispatch, extra, getState, signal },
 ) => {
   const config = typeof request === 'string' ? { url: request } : request;
-  const token = getToken(getState());
+  const { token } = getState().session;
   try {
     const response = await extra.httpClient.request({
       ...config,
@@ -39,10 +37,8 @@ export const baseQuery = async (
     return { data: response.status === 204 ? null : response.data };
   } catch (axiosError) {
     const error = toApiError(axiosError);
-    // A late 401 for a token that was since replaced must not end the session.
-    const isCurrentToken = token !== null && token === getToken(getState());
-    if (error.code === 'unauthorized' && isCurrentToken) {
-      dispatch(tokenRejected());
+    if (error.code === 'unauthorized' && token) {
+      dispatch(tokenRejected(token));
     }
     return { error };
   }

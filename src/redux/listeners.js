@@ -30,6 +30,18 @@ const refreshStaleToken = ({ payload: user }, { dispatch, getState }) => {
   }
 };
 
+// A password change revokes the token, and another request's 401 can arrive
+// before or after the response that holds its replacement.
+const endRejectedSession = async (
+  { payload: rejectedToken },
+  { dispatch, getState },
+) => {
+  await Promise.all(dispatch(api.util.getRunningMutationsThunk()));
+  if (selectToken(getState()) === rejectedToken) {
+    dispatch(signedOut());
+  }
+};
+
 const clearUserData = async (_action, { dispatch, extra }) => {
   dispatch(api.util.resetApiState());
   await extra.flushState();
@@ -63,8 +75,9 @@ const resolvePlaceName = async (_action, { dispatch, getState }) => {
 
 const LISTENERS = [
   { matcher: endpoints.getMe.matchFulfilled, effect: refreshStaleToken },
+  { actionCreator: tokenRejected, effect: endRejectedSession },
   {
-    matcher: isAnyOf(tokenRejected, endpoints.deleteMe.matchFulfilled),
+    matcher: endpoints.deleteMe.matchFulfilled,
     effect: (_action, { dispatch }) => dispatch(signedOut()),
   },
   { actionCreator: signedOut, effect: clearUserData },

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { selectIsSignedIn, selectToken } from '../../src/redux/sessionSlice';
 import { fakeApi } from '../fakes/api';
 import { POINT, buildPage, buildSession } from '../fakes/fixtures';
@@ -90,6 +92,29 @@ test('a late 401 for a replaced token keeps the session', async () => {
   await callEndpoint(store, 'getImpact');
 
   expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('a 401 that overtakes the password change keeps the session', async () => {
+  const { store } = await createTestStore();
+  const session = buildSession();
+  fakeApi.fail('GET /me/impact', 401, { code: 'unauthorized' });
+  fakeApi.on('PUT /me/password', async () => {
+    await callEndpoint(store, 'getImpact');
+    return { ...session, token: `${session.token}2` };
+  });
+
+  await callEndpoint(store, 'changePassword', { password: 'long enough' });
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('a token rejected by a mutation signs out', async () => {
+  const { store } = await createTestStore();
+  fakeApi.fail('PUT /me/password', 401, { code: 'unauthorized' });
+
+  await callEndpoint(store, 'changePassword', { password: 'long enough' });
+
+  await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
 });
 
 test('a photo upload reports its progress', async () => {
